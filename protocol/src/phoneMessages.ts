@@ -1,0 +1,59 @@
+import type { Notification } from './alerts';
+import type { Outcome } from './commands';
+import type { SiteEvent } from './events';
+import type { KeypadClosed, KeypadDisplay, KeyPress } from './keypad';
+import type { Failure } from './replies';
+import type { FogUnit, Output, Site, Zone } from './sites';
+
+import { z } from 'zod';
+
+import { idSchema, timeSchema } from './fields';
+
+type ForSite<Payload = unknown> = Payload & { siteId: string };
+
+/** Enough for the app to tell whether any push has gone missing. */
+export const pulseSchema = z.object({
+  notificationSeq: z.int(),
+  serverTime: timeSchema,
+  sites: z.array(
+    z.object({
+      /** See `detailVersion`. */
+      detailVersion: z.int(),
+      eventSeq: z.int(),
+      id: idSchema,
+      lastSeen: timeSchema.nullable(),
+      version: z.int(),
+    }),
+  ),
+});
+export type Pulse = z.infer<typeof pulseSchema>;
+
+/** An alerts-only socket gets `notification:new` and `session:ended` alone. */
+export interface RelayToPhone {
+  'command:ack': (outcome: Outcome) => void;
+  'event:new': (event: SiteEvent) => void;
+  'fog:status': (unit: FogUnit) => void;
+  'keypad:closed': (closed: ForSite<KeypadClosed>) => void;
+  'keypad:display': (display: ForSite<KeypadDisplay>) => void;
+  'notification:new': (notification: Notification) => void;
+  'output:state': (output: Output) => void;
+  /** Sent just before the relay closes the socket of a revoked sign-in. */
+  'session:ended': (failure: Failure) => void;
+  'site:removed': (removed: ForSite) => void;
+  'site:status': (site: ForSite<Site>) => void;
+  'zone:state': (zone: Zone) => void;
+}
+
+/** An alerts-only socket may send `notifications:missed` and `time` alone. */
+export interface PhoneToRelay {
+  /** Without `siteId`, the relay finds the site from the session. */
+  'keypad:key': (press: KeyPress & { siteId?: string }) => void;
+  /** Replies with up to a page of the last day's unread alerts after `seq`, newest first. */
+  'notifications:missed': (
+    seq: number,
+    reply: (missed: Notification[]) => void,
+  ) => void;
+  pulse: (reply: (pulse: Pulse) => void) => void;
+  /** Replies with the relay's clock, in milliseconds since the epoch. */
+  time: (reply: (now: number) => void) => void;
+}
