@@ -1,0 +1,60 @@
+import type { Clock } from '@remote-alarm/protocol';
+
+import { createRelayClock, systemClock } from '@remote-alarm/protocol';
+
+import { createQueryClient } from '@/data/queryClient';
+import { createAlerts } from '@/services/alerts';
+import { createCommands } from '@/services/commands';
+import { createHistory } from '@/services/history';
+import { createSession } from '@/services/session';
+import { createRelayLink } from '@/sockets/relayLink';
+import { createAppStore } from '@/store';
+
+/** Wires everything that outlives a screen. It runs with no screen at all in the background. */
+export function createRuntime(deviceClock: Clock = systemClock) {
+  const { listen, persistor, store } = createAppStore();
+  const base = {
+    clock: createRelayClock(deviceClock),
+    listen,
+    queryClient: createQueryClient(),
+    store,
+  };
+  const session = createSession({ ...base, deviceClock });
+  const link = createRelayLink({ ...base, session });
+  const connected = { ...base, link, session };
+  const parts = {
+    alerts: createAlerts(connected),
+    commands: createCommands(connected),
+    history: createHistory(connected),
+    link,
+    session,
+  };
+
+  const stops: (() => void)[] = [];
+  const stopWaiting = persistor.subscribe(() => {
+    if (persistor.getState().bootstrapped) {
+      stopWaiting();
+      // The session goes last, so that the others hear a wipe at launch.
+      const { alerts, commands, history } = parts;
+      stops.push(
+        ...[alerts, commands, history, link, session].map((part) =>
+          part.start(),
+        ),
+      );
+    }
+  });
+
+  return {
+    ...base,
+    ...parts,
+    persistor,
+    stop() {
+      stopWaiting();
+      stops.splice(0).forEach((stop) => stop());
+      persistor.pause();
+      base.queryClient.clear();
+    },
+  };
+}
+
+export type Runtime = ReturnType<typeof createRuntime>;

@@ -1,0 +1,26 @@
+import type {
+  Cancel,
+  KeyPress,
+  Pulse,
+  RelayToPhone,
+} from '@remote-alarm/protocol';
+import type { Part } from '@/runtime/parts';
+
+export interface LinkEvents extends RelayToPhone {
+  /** The socket dropped, fell silent, or was closed by a lock or a sign-out. */
+  down: () => void;
+  /** The relay's counters, on connecting and every few seconds: fetch what is behind them. */
+  pulse: (pulse: Pulse) => void;
+  /** Connected, with the relay's time known and the sites fetched afresh. */
+  up: () => void;
+}
+
+/** The one live connection of an unlocked app. Payloads arrive already validated. */
+export interface RelayLink extends Part {
+  on<Name extends keyof LinkEvents>(
+    name: Name,
+    listener: LinkEvents[Name],
+  ): Cancel;
+  /** Sends now or never. False means that the link is down and nothing was kept. */
+  sendKey(press: KeyPress & { siteId: string }): boolean;
+}

@@ -1,0 +1,6 @@
+import type { AppDispatch, RootState } from '.';
+
+import { useDispatch, useSelector } from 'react-redux';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();

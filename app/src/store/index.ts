@@ -1,0 +1,50 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+
+import { appearanceReducer } from './reducers/appearance';
+import { commandsReducer } from './reducers/commands';
+import { connectionReducer } from './reducers/connection';
+import { historyReducer } from './reducers/history';
+import { inboxReducer } from './reducers/inbox';
+import { sessionReducer } from './reducers/session';
+import { sitesReducer } from './reducers/sites';
+
+// Built per store, because a persisted reducer keeps its writer in a closure.
+const rootReducer = () =>
+  combineReducers({
+    appearance: appearanceReducer(),
+    commands: commandsReducer(),
+    connection: connectionReducer(),
+    history: historyReducer(),
+    inbox: inboxReducer(),
+    session: sessionReducer(),
+    sites: sitesReducer(),
+  });
+
+export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
+
+export function createAppStore() {
+  const listeners = createListenerMiddleware<RootState>();
+  const store = configureStore({
+    devTools: false,
+    middleware: (defaults) =>
+      // Both checks walk the whole cache on every action.
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(
+        listeners.middleware,
+      ),
+    reducer: rootReducer(),
+  });
+  return {
+    listen: listeners.startListening,
+    persistor: persistStore(store),
+    store,
+  };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>['store'];
+export type AppDispatch = AppStore['dispatch'];
+export type Listen = ReturnType<typeof createAppStore>['listen'];
