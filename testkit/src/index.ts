@@ -1,0 +1,7 @@
+export * from './link';
+export * from './phone';
+export * from './scratchStore';
+export * from './testClock';
+export * from './testPanel';
+export * from './until';
+export * from './world';

@@ -1,0 +1,173 @@
+import type { AddressInfo, Socket } from 'node:net';
+
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+type Traffic = 'http' | 'socket';
+type Direction = 'fromRelay' | 'toRelay';
+
+interface Scope {
+  direction?: Direction;
+  only?: Traffic;
+}
+
+interface CannedReply {
+  body?: string;
+  /** Applies to requests whose path starts with this. */
+  path: string;
+  /** Without a status, the request is swallowed. */
+  status?: number;
+}
+
+const REQUEST_LINE = /^([A-Z]+ (\/\S*)) HTTP\/1\.1\r\n/;
+
+/** A loopback TCP proxy in front of the relay, which can be made to behave like a bad network. */
+export async function startLink(relayPort: () => number | undefined) {
+  const connections = new Set<{
+    close(): void;
+    flush(): void;
+    traffic: Traffic;
+  }>();
+  const requests: string[] = [];
+  let canned: CannedReply | undefined;
+  let cut: Scope | undefined;
+  let stalled: Scope | undefined;
+  let delayMs = 0;
+  let chunks = 0;
+
+  const covers = (
+    scope: Scope | undefined,
+    traffic: Traffic,
+    direction?: Direction,
+  ) =>
+    scope !== undefined &&
+    (scope.only ?? traffic) === traffic &&
+    (scope.direction ?? direction) === direction;
+
+  function carry(client: Socket, port: number) {
+    const relay = connect({ host: '127.0.0.1', noDelay: true, port });
+    const lane = (direction: Direction, target: Socket) => {
+      // A null chunk is the close, which must wait behind stalled data as it would on a network.
+      const queue: { chunk: Buffer | null; dueAt: number }[] = [];
+      const flush = () => {
+        while (queue[0] && !covers(stalled, connection.traffic, direction)) {
+          const { chunk, dueAt } = queue[0];
+          if (dueAt > Date.now()) {
+            setTimeout(flush, dueAt - Date.now());
+            return;
+          }
+          queue.shift();
+          chunks += 1;
+          if (chunk) {
+            target.write(chunk);
+          } else {
+            target.end();
+          }
+        }
+      };
+      const push = (chunk: Buffer | null) => {
+        queue.push({ chunk, dueAt: Date.now() + delayMs });
+        flush();
+      };
+      return { flush, push };
+    };
+    const up = lane('toRelay', relay);
+    const down = lane('fromRelay', client);
+    const connection = {
+      close() {
+        client.destroy();
+        relay.destroy();
+        connections.delete(connection);
+      },
+      flush() {
+        up.flush();
+        down.flush();
+      },
+      traffic: 'http' as Traffic,
+    };
+    connections.add(connection);
+
+    client.on('data', (chunk) => {
+      const [, line, path] =
+        REQUEST_LINE.exec(chunk.toString('latin1', 0, 2048)) ?? [];
+      if (line && path) {
+        connection.traffic = path.startsWith('/socket.io/') ? 'socket' : 'http';
+        requests.push(line);
+        if (covers(cut, connection.traffic)) {
+          return connection.close();
+        }
+        if (canned && path.startsWith(canned.path)) {
+          return answer(client, canned);
+        }
+      }
+      up.push(chunk);
+    });
+    relay.on('data', down.push);
+    for (const [socket, onward] of [
+      [client, up],
+      [relay, down],
+    ] as const) {
+      socket.on('error', () => socket.destroy());
+      socket.on('close', () => {
+        onward.push(null);
+        if (client.destroyed && relay.destroyed) {
+          connections.delete(connection);
+        }
+      });
+    }
+  }
+
+  const server = createServer({ noDelay: true }, (client) => {
+    const port = relayPort();
+    return port === undefined ? client.destroy() : carry(client, port);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+
+  return {
+    /** Answers in the relay's place, as a broken proxy would. */
+    answerWith(reply: CannedReply) {
+      canned = reply;
+    },
+    chunksCarried: () => chunks,
+    /** Drops connections, with whatever is held in them, and refuses new ones. */
+    cut(scope: Pick<Scope, 'only'> = {}) {
+      cut = scope;
+      connections.forEach(
+        (each) => covers(scope, each.traffic) && each.close(),
+      );
+    },
+    /** Adds real milliseconds each way. */
+    delay(ms: number) {
+      delayMs = ms;
+    },
+    port,
+    /** Request lines so far, such as `POST /auth/refresh`. */
+    requests: () => [...requests],
+    /** Ends every fault, and delivers what a stall held. */
+    restore() {
+      canned = cut = stalled = undefined;
+      delayMs = 0;
+      connections.forEach((each) => each.flush());
+    },
+    /** Holds data while the connections stay open. */
+    stall(scope: Scope = {}) {
+      stalled = scope;
+    },
+    async stop() {
+      connections.forEach((each) => each.close());
+      await new Promise((resolve) => server.close(resolve));
+    },
+    url: `http://127.0.0.1:${port}`,
+  };
+}
+
+function answer(client: Socket, { body = '', status }: CannedReply) {
+  client.removeAllListeners('data');
+  if (status) {
+    const head = `HTTP/1.1 ${status} Canned\r\nContent-Type: text/html\r\nConnection: close`;
+    client.end(`${head}\r\n\r\n${body}`);
+  }
+}
+
+export type Link = Awaited<ReturnType<typeof startLink>>;

@@ -1,0 +1,77 @@
+import type { Clock } from '@remote-alarm/protocol';
+
+export interface TestClock extends Clock {
+  /** Moves time on at once, firing the timers that fall due, each at its own moment. */
+  jump(ms: number): void;
+  /** Changes the date alone, as a user in the device's settings would. */
+  shiftDate(ms: number): void;
+  stop(): void;
+}
+
+interface Timer {
+  dueAt: number;
+  real?: ReturnType<typeof setTimeout>;
+  run(): void;
+}
+
+/** Runs with real time, as real sockets need, and can also be pushed ahead. */
+export function createTestClock(): TestClock {
+  const timers = new Set<Timer>();
+  let ahead = 0;
+  let dateShift = 0;
+  const monotonic = () => performance.now() + ahead;
+
+  const cancel = (timer: Timer) => {
+    clearTimeout(timer.real);
+    timers.delete(timer);
+  };
+  const fire = (timer: Timer) => {
+    cancel(timer);
+    timer.run();
+  };
+  const arm = (timer: Timer) => {
+    clearTimeout(timer.real);
+    timer.real = setTimeout(
+      () => fire(timer),
+      Math.max(0, Math.ceil(timer.dueAt - monotonic())),
+    );
+  };
+  const earliestBy = (limit: number) =>
+    [...timers]
+      .filter(({ dueAt }) => dueAt <= limit)
+      .sort((a, b) => a.dueAt - b.dueAt)[0];
+
+  return {
+    after(ms, run) {
+      const timer = { dueAt: monotonic() + ms, run };
+      timers.add(timer);
+      arm(timer);
+      return () => cancel(timer);
+    },
+    jump(ms) {
+      const target = ahead + ms;
+      const until = monotonic() + ms;
+      for (let due = earliestBy(until); due; due = earliestBy(until)) {
+        ahead += Math.max(0, due.dueAt - monotonic());
+        fire(due);
+      }
+      ahead = target;
+      timers.forEach(arm);
+    },
+    monotonic,
+    now: () => Math.round(Date.now() + ahead + dateShift),
+    shiftDate(ms) {
+      dateShift += ms;
+    },
+    stop: () => timers.forEach(cancel),
+  };
+}
+
+/** Short enough that heartbeats and their replies keep up with a pushed clock. */
+const STEP_MS = 1000;
+
+export async function inSteps(ms: number, step: (ms: number) => Promise<void>) {
+  for (let left = ms; left > 0; left -= STEP_MS) {
+    await step(Math.min(left, STEP_MS));
+  }
+}
