@@ -1,0 +1,22 @@
+import { appState } from './fakes/appState';
+import { storage } from './fakes/asyncStorage';
+import { crashReports } from './fakes/bugsnag';
+import { haptics } from './fakes/haptics';
+import { network } from './fakes/netInfo';
+import { notifications } from './fakes/notifyKit';
+import { platform } from './fakes/platform';
+
+/** The edges of the phone. They outlast a relaunch of the app, and are reset for each test. */
+export const device = {
+  appState,
+  crashReports,
+  haptics,
+  network,
+  notifications,
+  platform,
+  storage,
+};
+
+export function resetDevice() {
+  Object.values(device).forEach((edge) => edge.reset());
+}

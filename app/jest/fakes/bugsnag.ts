@@ -1,0 +1,2 @@
+export const crashReports = { reset() {} };
+export default {};

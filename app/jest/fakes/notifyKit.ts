@@ -1,0 +1,2 @@
+export const notifications = { reset() {} };
+export default {};
