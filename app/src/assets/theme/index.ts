@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './customPalette';
+export * from './metrics';
+export * from './palettes';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+
+import { Pressable, StyleSheet } from 'react-native';
+
+import { MIN_TARGET } from '@/assets/theme';
+import { usePalette } from '@/hooks/theme';
+
+type Props = Omit<PressableProps, 'children' | 'style'> & {
+  children: ReactNode;
+  label: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control. Give states as `aria-*`: the browser ignores `accessibilityState`. */
+export default function Tappable({
+  label,
+  role = 'button',
+  style,
+  ...rest
+}: Props) {
+  const palette = usePalette();
+  return (
+    <Pressable
+      aria-label={label}
+      role={role}
+      {...rest}
+      style={({ pressed }) => [
+        styles.target,
+        { outlineColor: palette.primary },
+        style,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  target: { minHeight: MIN_TARGET, minWidth: MIN_TARGET },
+});

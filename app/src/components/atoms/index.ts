@@ -1,0 +1,15 @@
+export { default as ActionButton } from './ActionButton';
+export { default as AppText } from './AppText';
+export { default as Card } from './Card';
+export { default as CountBubble } from './CountBubble';
+export { default as Entrance } from './Entrance';
+export { default as FilterToggle } from './FilterToggle';
+export { default as Glyph } from './Glyph';
+export { default as IconButton } from './IconButton';
+export { default as IconDisc } from './IconDisc';
+export { default as SectionTitle } from './SectionTitle';
+export { default as Spinner } from './Spinner';
+export { default as StateTag } from './StateTag';
+export { default as Tappable } from './Tappable';
+export { default as Throb } from './Throb';
+export { default as ToggleSwitch } from './ToggleSwitch';

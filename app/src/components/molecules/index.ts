@@ -1,0 +1,13 @@
+export { default as AsOfNote } from './AsOfNote';
+export { default as ChoiceGroup } from './ChoiceGroup';
+export { default as EmptyNotice } from './EmptyNotice';
+export { default as FactLine } from './FactLine';
+export { default as FeedRow } from './FeedRow';
+export { default as FilterBar } from './FilterBar';
+export { default as FormField } from './FormField';
+export { default as InlineNotice } from './InlineNotice';
+export { default as LabelledField } from './LabelledField';
+export { default as LoadingRows } from './LoadingRows';
+export { default as MenuRow } from './MenuRow';
+export { default as PullToRefresh } from './PullToRefresh';
+export { default as TitleBar } from './TitleBar';

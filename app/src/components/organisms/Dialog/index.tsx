@@ -1,0 +1,116 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { Tone } from '@/assets/theme';
+
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCRIM, SPACE } from '@/assets/theme';
+import { AppText, Card, IconDisc } from '@/components/atoms';
+
+import ToastHost from '../ToastHost';
+
+type Props = {
+  /** Buttons, main one first. They stay in view while the rest scrolls. */
+  actions?: ReactNode;
+  children?: ReactNode;
+  icon?: LucideIcon;
+  message?: string;
+  /** Back, Escape or a tap outside. */
+  onClose: () => void;
+  title: string;
+  tone?: Tone;
+  visible?: boolean;
+};
+
+/** It closes at once, with no fade, so that a second tap finds no button to land on. */
+export default function Dialog({
+  actions,
+  children,
+  icon,
+  message,
+  onClose,
+  title,
+  tone,
+  visible = true,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  // The modal takes 0 to mean its default.
+  const fadeMs = useReducedMotion() ? 1 : 200;
+
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      animationIn="fadeIn"
+      animationInTiming={fadeMs}
+      backdropColor={SCRIM.color}
+      backdropOpacity={SCRIM.opacity}
+      backdropTransitionInTiming={fadeMs}
+      isVisible
+      onBackButtonPress={() => onClose()}
+      onBackdropPress={() => onClose()}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      {/* The modal's own avoidKeyboard works on iOS alone. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <Card
+          onAccessibilityEscape={() => onClose()}
+          style={[
+            styles.card,
+            {
+              marginBottom: insets.bottom + SPACE.gutter,
+              marginTop: insets.top + SPACE.gutter,
+            },
+          ]}
+        >
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View style={styles.heading}>
+              {icon && <IconDisc icon={icon} size={56} tone={tone} />}
+              <AppText centered role="heading" variant="dialogTitle">
+                {title}
+              </AppText>
+              {Boolean(message) && (
+                <AppText centered color="muted" variant="bodySmall">
+                  {message}
+                </AppText>
+              )}
+            </View>
+            {children}
+          </ScrollView>
+          {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
+        </Card>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const INSET = 20;
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACE.row, paddingBottom: INSET, paddingHorizontal: INSET },
+  card: { flexShrink: 1, gap: 0, maxWidth: 400, padding: 0, width: '100%' },
+  content: { gap: SPACE.gutter, padding: INSET, paddingTop: 24 },
+  heading: { alignItems: 'center', gap: SPACE.row },
+  modal: { margin: 0 },
+  stage: {
+    alignItems: 'center',
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.gutter,
+    pointerEvents: 'box-none',
+  },
+});

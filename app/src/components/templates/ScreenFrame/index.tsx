@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import type { Help } from '@/components/organisms';
+
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACE } from '@/assets/theme';
+import { PullToRefresh, TitleBar } from '@/components/molecules';
+import { HelpButton } from '@/components/organisms';
+import StatusBanners from '@/components/organisms/StatusBanners';
+import { usePalette } from '@/hooks/theme';
+
+type Props = {
+  /** IconButtons, left of the "?". */
+  actions?: ReactNode;
+  /** False for a pane beside another screen that shows them. */
+  banners?: boolean;
+  /** Centres short content from top to bottom. */
+  centered?: boolean;
+  children: ReactNode;
+  /** Stays above the keyboard and the tab bar while the content scrolls. */
+  footer?: ReactNode;
+  help: Help;
+  /** The page title of a home tab. */
+  large?: boolean;
+  onBack?: () => void;
+  onRefresh?: () => unknown;
+  /** False for content that scrolls or fills by itself. It then gets no gutters. */
+  scroll?: boolean;
+  subtitle?: string;
+  title: string;
+};
+
+export default function ScreenFrame({
+  actions,
+  banners = true,
+  centered,
+  children,
+  footer,
+  help,
+  onRefresh,
+  scroll = true,
+  ...titleBar
+}: Props) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: palette.background,
+          paddingBottom: aboveTabs ? 0 : insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingTop: insets.top,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.column}>
+          <TitleBar
+            {...titleBar}
+            actions={
+              <>
+                {actions}
+                <HelpButton help={help} />
+              </>
+            }
+          />
+          {banners && <StatusBanners />}
+        </View>
+        {scroll ? (
+          <ScrollView
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              centered && styles.centered,
+            ]}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && <PullToRefresh onRefresh={onRefresh} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {Boolean(footer) && (
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+  column: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH, width: '100%' },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.gutter,
+    padding: SPACE.gutter,
+    paddingTop: SPACE.icon,
+  },
+  fill: { flex: 1 },
+  footer: {
+    gap: SPACE.row,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.icon,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+
+import { customPalette, dayPalette, nightPalette } from '@/assets/theme';
+import { useStockPalette } from '@/hooks/theme/useStockPalette';
+import { useAppSelector } from '@/store/hooks';
+import {
+  selectCustomColors,
+  selectThemeMode,
+} from '@/store/reducers/appearance';
+
+import { PaletteContext } from './paletteContext';
+
+type Props = { children: ReactNode };
+
+export default function PaletteProvider({ children }: Props) {
+  const mode = useAppSelector(selectThemeMode);
+  const colors = useAppSelector(selectCustomColors);
+  const system = useStockPalette();
+  const custom = useMemo(() => colors && customPalette(colors), [colors]);
+  const palette =
+    { custom, dark: nightPalette, light: dayPalette, system }[mode] ?? system;
+
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar barStyle={palette.isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </PaletteContext>
+  );
+}

@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+
+import { nightPalette } from '@/assets/theme';
+
+/** Provide another palette to draw one part, such as a preview, in other colours. */
+export const PaletteContext = createContext(nightPalette);

@@ -1,0 +1,2 @@
+export { useBreakpoint } from './useBreakpoint';
+export { usePalette } from './usePalette';

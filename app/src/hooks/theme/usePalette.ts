@@ -1,0 +1,5 @@
+import { useContext } from 'react';
+
+import { PaletteContext } from '@/context/paletteContext';
+
+export const usePalette = () => useContext(PaletteContext);

@@ -1,0 +1,2 @@
+export type HapticKind = 'error' | 'success' | 'tap' | 'warning';
+export type Haptics = Record<HapticKind, () => void>;
