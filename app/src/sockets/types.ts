@@ -7,20 +7,24 @@ import type {
 import type { Part } from '@/runtime/parts';
 
 export interface LinkEvents extends RelayToPhone {
-  /** The socket dropped, fell silent, or was closed by a lock or a sign-out. */
+  /** The socket dropped, fell silent, or was closed by a resume, a lock or a sign-out. */
   down: () => void;
-  /** The relay's counters, on connecting and every few seconds: fetch what is behind them. */
+  /** The relay's counters, after `up` and every few seconds: fetch what is behind them. */
   pulse: (pulse: Pulse) => void;
   /** Connected, with the relay's time known and the sites fetched afresh. */
   up: () => void;
 }
 
+export type OnLinkEvent = <Name extends keyof LinkEvents>(
+  name: Name,
+  listener: LinkEvents[Name],
+) => Cancel;
+
 /** The one live connection of an unlocked app. Payloads arrive already validated. */
 export interface RelayLink extends Part {
-  on<Name extends keyof LinkEvents>(
-    name: Name,
-    listener: LinkEvents[Name],
-  ): Cancel;
+  on: OnLinkEvent;
+  /** Fetches the sites afresh, or tries to connect at once if the link is down. Never rejects. */
+  refresh(): Promise<void>;
   /** Sends now or never. False means that the link is down and nothing was kept. */
   sendKey(press: KeyPress & { siteId: string }): boolean;
 }

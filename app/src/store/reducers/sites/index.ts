@@ -1,0 +1,3 @@
+export { listsOf } from './details';
+export * from './selectors';
+export * from './slice';
