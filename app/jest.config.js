@@ -31,6 +31,7 @@ module.exports = {
     // Their Node builds, since Jest has no XMLHttpRequest to reach a relay with.
     '^axios$': require.resolve('axios'),
     '^uuid$': require.resolve('uuid'),
+    'native/NativeHandset$': '<rootDir>/jest/fakes/handset',
   },
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',

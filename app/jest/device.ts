@@ -1,6 +1,7 @@
 import { appState } from './fakes/appState';
 import { storage } from './fakes/asyncStorage';
 import { crashReports } from './fakes/bugsnag';
+import { handset } from './fakes/handset';
 import { haptics } from './fakes/haptics';
 import { network } from './fakes/netInfo';
 import { notifications } from './fakes/notifyKit';
@@ -10,6 +11,7 @@ import { platform } from './fakes/platform';
 export const device = {
   appState,
   crashReports,
+  handset,
   haptics,
   network,
   notifications,

@@ -1,21 +1,21 @@
 @font-face {
   font-family: Montserrat-Regular;
-  src: url('../src/assets/fonts/Montserrat-Regular.ttf');
+  src: url('../assets/fonts/Montserrat-Regular.ttf');
 }
 
 @font-face {
   font-family: Montserrat-Medium;
-  src: url('../src/assets/fonts/Montserrat-Medium.ttf');
+  src: url('../assets/fonts/Montserrat-Medium.ttf');
 }
 
 @font-face {
   font-family: Montserrat-SemiBold;
-  src: url('../src/assets/fonts/Montserrat-SemiBold.ttf');
+  src: url('../assets/fonts/Montserrat-SemiBold.ttf');
 }
 
 @font-face {
   font-family: Montserrat-Bold;
-  src: url('../src/assets/fonts/Montserrat-Bold.ttf');
+  src: url('../assets/fonts/Montserrat-Bold.ttf');
 }
 
 html,
