@@ -10,6 +10,7 @@ const TESTS = [
   'app/jest/**',
   'bench/**',
   'e2e/**',
+  'faults/**',
   'testkit/**',
 ];
 

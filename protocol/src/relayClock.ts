@@ -13,6 +13,8 @@ export interface RelayClock extends Clock {
   observe(sentAt: number, relayTime: number): void;
   /** Whether `now()` is good enough to set or judge a deadline. */
   trusted(): boolean;
+  /** How far `now()` may be out, either way, in milliseconds. */
+  uncertainty(): number;
 }
 
 interface Reading {
@@ -54,5 +56,6 @@ export function createRelayClock(local: Clock): RelayClock {
       }
     },
     trusted: () => trusted,
+    uncertainty: () => reading?.error ?? 0,
   };
 }

@@ -23,6 +23,8 @@ import HomeTabs from './HomeTabs';
 import SiteTabs from './SiteTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+/** A lock must not slide away from a site screen, and an unlock must not wait. */
+const AT_ONCE = { animation: 'none' } as const;
 const DOCUMENT_TITLE = { formatter: () => 'Remote Alarm' };
 
 /** While locked the site screens do not exist, so no Back, link or alert can reach one. */
@@ -35,7 +37,7 @@ export default function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {unlocked ? (
           <>
-            <Stack.Screen component={HomeTabs} name="Home" />
+            <Stack.Screen component={HomeTabs} name="Home" options={AT_ONCE} />
             <Stack.Screen component={SiteTabs} name="Site" />
             <Stack.Screen component={SiteFormScreen} name="SiteForm" />
             <Stack.Screen component={KeypadScreen} name="Keypad" />
@@ -54,7 +56,11 @@ export default function RootNavigator() {
             <Stack.Screen component={AppearanceScreen} name="Appearance" />
           </>
         ) : (
-          <Stack.Screen component={SignInScreen} name="SignIn" />
+          <Stack.Screen
+            component={SignInScreen}
+            name="SignIn"
+            options={AT_ONCE}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -19,7 +19,7 @@ export function createRuntime(deviceClock: Clock = systemClock) {
     queryClient: createQueryClient(),
     store,
   };
-  const session = createSession({ ...base, deviceClock });
+  const session = createSession({ ...base, deviceClock, persistor });
   const link = createRelayLink({ ...base, session });
   const connected = { ...base, link, session };
   const parts = {

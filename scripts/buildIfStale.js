@@ -1,0 +1,27 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { changedAt, npm, root } from './checkout.js';
+
+const SOURCES = [
+  'protocol/src',
+  'relay/src',
+  'bridge/src',
+  'cli/src',
+  'app/src',
+  'app/web',
+];
+const BUILT = ['dist/remote-alarm.js', 'dist/web/index.html'];
+
+const builtAt = Math.min(...BUILT.map(changedAt));
+const inputs = SOURCES.flatMap((folder) =>
+  readdirSync(join(root, folder), { recursive: true }).map((file) =>
+    join(folder, file),
+  ),
+);
+
+if (
+  ['package-lock.json', ...inputs].some((path) => changedAt(path) >= builtAt)
+) {
+  npm('run build');
+}
