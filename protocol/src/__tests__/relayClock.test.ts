@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+
+import { createRelayClock } from '..';
+
+const RELAY_AHEAD = 1_800_000_000_000;
+
+function device() {
+  let monotonic = 0;
+  const clock = createRelayClock({ monotonic: () => monotonic, now: () => 42 });
+  return {
+    /** A round trip whose two legs take these times. */
+    ask(outMs, backMs, relayAhead = RELAY_AHEAD) {
+      const sentAt = monotonic;
+      monotonic += outMs + backMs;
+      clock.observe(sentAt, sentAt + outMs + relayAhead);
+    },
+    clock,
+    error: () => clock.now() - monotonic - RELAY_AHEAD,
+  };
+}
+
+test("it tells the relay's time, whatever the device's date", () => {
+  const { ask, clock, error } = device();
+  expect(clock.trusted()).toBe(false);
+  ask(20, 20);
+  expect([clock.trusted(), error(), clock.uncertainty()]).toEqual([
+    true,
+    0,
+    20,
+  ]);
+});
+
+test('a stalled reply neither earns trust nor spoils a good reading', () => {
+  const { ask, clock, error } = device();
+  ask(10, 9000);
+  expect(clock.trusted()).toBe(false);
+  ask(20, 20);
+  ask(10, 1500);
+  expect(error()).toBe(0);
+});
+
+test('it follows a relay whose clock was stepped, even over a slower link', () => {
+  const { ask, error } = device();
+  ask(5, 5);
+  ask(100, 100, RELAY_AHEAD + 60_000);
+  expect(error()).toBe(60_000);
+});
+
+test('after a sleep it is not trusted until the relay has answered again', () => {
+  const { ask, clock } = device();
+  ask(5, 5);
+  clock.distrust();
+  expect(clock.trusted()).toBe(false);
+  ask(300, 300);
+  expect(clock.trusted()).toBe(true);
+});
