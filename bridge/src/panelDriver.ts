@@ -34,6 +34,7 @@ export interface PanelListener {
   /**
    * Resolves once the events are on disk. A `checkpoint` (any JSON) is saved in the same
    * write and handed back at the next start, so a restart neither loses nor repeats events.
+   * It never rejects: while the disk fails, the bridge holds both in memory and warns the users.
    */
   record(events: readonly DriverEvent[], checkpoint?: unknown): Promise<void>;
   /** The whole panel, at first contact and on each change. Never mutate it afterwards. */

@@ -1,0 +1,154 @@
+import type {
+  BridgeAuth,
+  BridgeReport,
+  BridgeToRelay,
+  Cancel,
+  Clock,
+  Receipt,
+  RelayToBridge,
+} from '@remote-alarm/protocol';
+import type { Logger } from 'pino';
+import type { Socket } from 'socket.io-client';
+
+import { BRIDGE_NAMESPACE, failureSchema } from '@remote-alarm/protocol';
+import { io } from 'socket.io-client';
+
+const FIRST_REDIAL_MS = 250;
+const LONGEST_REDIAL_MS = 5000;
+const DIAL_TIMEOUT_MS = 10_000;
+/** A relay that keeps a link open and stores nothing is better dialled afresh. */
+const RECEIPT_TIMEOUT_MS = 30_000;
+/** Refusals that dialling again cannot cure: the secret, or the protocol's version. */
+const FINAL_REFUSALS = new Set([
+  'badRequest',
+  'tokenRevoked',
+  'wrongCredentials',
+]);
+
+type Inbound = Omit<RelayToBridge, 'replaced'>;
+
+export interface LinkListener extends Inbound {
+  down(): void;
+  failed(error: Error): void;
+  up(): void;
+}
+
+interface LinkOptions {
+  auth: BridgeAuth;
+  clock: Clock;
+  log: Logger;
+  origin: string;
+}
+
+/** The bridge's one connection. What is sent while it is down is dropped, never kept for later. */
+export class RelayLink {
+  private cancelRedial: Cancel | undefined;
+  private lastTrouble: string | undefined;
+  private readonly socket: Socket<RelayToBridge, BridgeToRelay>;
+
+  constructor(private readonly options: LinkOptions) {
+    this.socket = io(options.origin + BRIDGE_NAMESPACE, {
+      auth: options.auth,
+      autoConnect: false,
+      forceNew: true,
+      randomizationFactor: 0.5,
+      reconnectionDelay: FIRST_REDIAL_MS,
+      reconnectionDelayMax: LONGEST_REDIAL_MS,
+      timeout: DIAL_TIMEOUT_MS,
+      transports: ['websocket'],
+    });
+  }
+
+  open(listener: LinkListener) {
+    const { socket } = this;
+    socket.on('command', listener.command);
+    socket.on('keypad:evict', listener['keypad:evict']);
+    socket.on('keypad:key', listener['keypad:key']);
+    socket.on('replaced', () =>
+      listener.failed(
+        new Error(
+          'Another bridge has connected for this panel, so this one stops',
+        ),
+      ),
+    );
+    socket.on('connect', () => {
+      this.lastTrouble = undefined;
+      this.options.log.info('Connected to the relay');
+      listener.up();
+    });
+    socket.on('disconnect', (reason) => {
+      listener.down();
+      this.keepDialling(reason);
+    });
+    socket.on('connect_error', (error) => {
+      const { data: refusal } = failureSchema.safeParse(
+        'data' in error && error.data,
+      );
+      if (refusal && FINAL_REFUSALS.has(refusal.error)) {
+        listener.failed(
+          new Error(`The relay refused this bridge: ${refusal.message}`),
+        );
+      } else {
+        this.keepDialling(refusal?.message ?? causeOf(error));
+      }
+    });
+    socket.connect();
+  }
+
+  close() {
+    this.cancelRedial?.();
+    this.socket.off().disconnect();
+  }
+
+  send<Name extends Exclude<keyof BridgeToRelay, 'report'>>(
+    name: Name,
+    ...message: Parameters<BridgeToRelay[Name]>
+  ) {
+    this.unbuffered(() => this.socket.emit(name, ...message));
+  }
+
+  /** `stored` is not called if the link drops first. */
+  report(report: BridgeReport, stored: (receipt: Receipt) => void) {
+    const { socket } = this;
+    const { id } = socket;
+    this.unbuffered(() =>
+      socket
+        .timeout(RECEIPT_TIMEOUT_MS)
+        .emit('report', report, (error, receipt) => {
+          if (!error) {
+            stored(receipt);
+          } else if (socket.id === id) {
+            socket.io.engine.close();
+          }
+        }),
+    );
+  }
+
+  private unbuffered(emit: () => void) {
+    if (this.socket.connected) {
+      emit();
+      // Socket.IO also buffers while it counts as connected but its ping has run out.
+      this.socket.sendBuffer = [];
+    }
+  }
+
+  private keepDialling(trouble: string) {
+    const { clock, log } = this.options;
+    if (trouble !== this.lastTrouble) {
+      this.lastTrouble = trouble;
+      log.warn({ cause: trouble }, 'No link to the relay; trying again');
+    }
+    // Socket.IO redials after a network fault, but not after the relay has sent it away.
+    if (!this.socket.active) {
+      this.cancelRedial = clock.after(
+        LONGEST_REDIAL_MS * (0.5 + Math.random() / 2),
+        () => this.socket.connect(),
+      );
+    }
+  }
+}
+
+/** Socket.IO says only "websocket error"; the cause, such as a bad certificate, is inside. */
+function causeOf(error: Error & { description?: { message?: string } }) {
+  return error.description?.message || error.message;
+}
