@@ -3,6 +3,7 @@ import { storage } from './fakes/asyncStorage';
 import { crashReports } from './fakes/bugsnag';
 import { handset } from './fakes/handset';
 import { haptics } from './fakes/haptics';
+import { fakeKeychain } from './fakes/keychain';
 import { network } from './fakes/netInfo';
 import { notifications } from './fakes/notifyKit';
 import { platform } from './fakes/platform';
@@ -13,6 +14,7 @@ export const device = {
   crashReports,
   handset,
   haptics,
+  keychain: fakeKeychain,
   network,
   notifications,
   platform,

@@ -1,6 +1,8 @@
 import type { Failure } from '@remote-alarm/protocol';
 import type { AxiosInstance } from 'axios';
 import type { Part } from '@/runtime/parts';
+import type { ReadOutcome } from '@/services/biometrics/types';
+import type { SessionRecord } from '@/store/reducers/session/record';
 
 /** Each site's codes, in the keystore. They go when their site or account does. */
 export interface SavedCodes {
@@ -15,14 +17,44 @@ export interface SavedCodes {
   userCode(siteId: string, promptTitle: string): Promise<string | undefined>;
 }
 
+export interface SignInDetails {
+  email: string;
+  password: string;
+  relayUrl: string;
+}
+
+/** Something that the user should hear about a sign-in that worked. */
+export type SignInNotice = 'biometricsOff' | 'notKept';
+
+/** Callers confirm who is there before they weaken the lock. */
+export interface LockSettings {
+  change(
+    change: Partial<Pick<SessionRecord, 'checkBeforeUnset' | 'relockMs'>>,
+  ): Promise<void>;
+  confirmWithBiometrics(): Promise<ReadOutcome>;
+  /** Rejects unless the relay accepts the password. */
+  confirmWithPassword(password: string): Promise<void>;
+  /** Also declines the offer that follows a password sign-in. */
+  turnOff(): Promise<void>;
+  /** Also accepts that offer. Biometrics are on only if the outcome is `released`. */
+  turnOn(): Promise<ReadOutcome>;
+}
+
 export interface Session extends Part {
   /** The token that can only receive alerts. Readable while locked, with no prompt. */
   alertsToken(): Promise<string | undefined>;
+  choosePassword(): void;
   codes: SavedCodes;
   /** Carries the relay's address and the token, and refreshes once on a 401. Refuses while locked. */
   http: AxiosInstance;
+  lock: LockSettings;
   /** A socket was refused or ended by the relay with this failure. */
   rejected(failure: Failure): void;
+  signIn(details: SignInDetails): Promise<SignInNotice | undefined>;
+  /** Wipes the device first, so that it works offline; then tells the relay if it can. */
+  signOut(): Promise<void>;
   /** A session token for a socket, refreshed first if there is none or it was rejected. */
   token(): Promise<string>;
+  /** Prompts, if biometrics are on. The gate shows what came of it. */
+  unlock(): Promise<void>;
 }

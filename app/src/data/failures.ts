@@ -1,0 +1,41 @@
+import type { Failure } from '@remote-alarm/protocol';
+
+import { failureSchema } from '@remote-alarm/protocol';
+import { isAxiosError } from 'axios';
+
+export const UNREACHABLE: Failure = {
+  error: 'unreachable',
+  message: 'The relay cannot be reached. Check your connection and try again.',
+};
+
+export const LOCKED: Failure = {
+  error: 'locked',
+  message: 'The app is locked. Unlock it and try again.',
+};
+
+/** Holds nothing of the request, so that no code or token can follow it into a report. */
+export class FailureError extends Error {
+  readonly failure: Failure;
+
+  constructor(failure: Failure) {
+    super(failure.message);
+    this.name = 'FailureError';
+    this.failure = failure;
+  }
+}
+
+/** What went wrong, in plain words. A proxy's error page counts as no reply. */
+export function failureOf(error: unknown): Failure {
+  if (error instanceof FailureError) {
+    return error.failure;
+  }
+  const reply = isAxiosError(error) ? error.response : undefined;
+  const failure = failureSchema.safeParse(reply?.data).data;
+  return !failure || (endsSignIn(failure) && reply?.status !== 401)
+    ? UNREACHABLE
+    : failure;
+}
+
+/** The only failures that cost a sign-in. */
+export const endsSignIn = ({ error }: Failure) =>
+  error === 'tokenLapsed' || error === 'tokenRevoked';

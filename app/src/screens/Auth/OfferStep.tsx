@@ -1,0 +1,31 @@
+import { ActionButton, IconDisc } from '@/components/atoms';
+import { reportingFailure } from '@/hooks/session/reportingFailure';
+import { useBiometricName } from '@/hooks/session/useBiometricName';
+import { useEnrolment } from '@/hooks/session/useEnrolment';
+import { useRuntime } from '@/runtime/context';
+
+import StepHeading from './StepHeading';
+
+export default function OfferStep() {
+  const { lock } = useRuntime().session;
+  const { icon, name } = useBiometricName();
+  const { enrol, enrolling } = useEnrolment();
+
+  return (
+    <>
+      <StepHeading
+        emblem={<IconDisc icon={icon} size={88} />}
+        message="One check gets you in, and keeps others out. Without it, anybody who can unlock this device can open the app."
+        title={`Unlock with ${name}?`}
+      />
+      <ActionButton busy={enrolling} label="Turn on" onPress={enrol} />
+      <ActionButton
+        compact
+        disabled={enrolling}
+        label="Not now"
+        onPress={() => reportingFailure('Signed in for now', lock.turnOff())}
+        variant="quiet"
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect } from 'react';
+
+import { ActionButton, IconDisc, Throb } from '@/components/atoms';
+import { useBiometricName } from '@/hooks/session/useBiometricName';
+import { useRuntime } from '@/runtime/context';
+import { announce } from '@/services/announce';
+import { useAppSelector } from '@/store/hooks';
+import { selectGate, selectUser } from '@/store/reducers/session';
+import { MAX_FAILURES } from '@/store/reducers/session/gate';
+
+import StepHeading from './StepHeading';
+
+const triesLeft = (count: number) =>
+  `${count} more ${count === 1 ? 'try' : 'tries'} before your password is needed.`;
+
+export default function UnlockStep() {
+  const { session } = useRuntime();
+  const { failures, phase, reason } = useAppSelector(selectGate);
+  const user = useAppSelector(selectUser);
+  const { icon, name } = useBiometricName();
+  const prompting = phase === 'prompting';
+  const warning =
+    reason === 'failed' ? triesLeft(MAX_FAILURES - failures) : undefined;
+
+  useEffect(() => {
+    if (warning) {
+      announce(`Not recognised. ${warning}`);
+    }
+  }, [warning]);
+
+  return (
+    <>
+      <StepHeading
+        emblem={
+          <Throb active={prompting} effect="swell">
+            <IconDisc
+              icon={icon}
+              size={88}
+              tone={warning ? 'alarm' : 'primary'}
+            />
+          </Throb>
+        }
+        message={warning ?? user?.email}
+        title={warning ? 'Not recognised' : 'Welcome back'}
+      />
+      <ActionButton
+        busy={prompting}
+        label={`Unlock with ${name}`}
+        onPress={session.unlock}
+      />
+      <ActionButton
+        compact
+        label="Use password"
+        onPress={session.choosePassword}
+        variant="quiet"
+      />
+    </>
+  );
+}

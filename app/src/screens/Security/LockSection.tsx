@@ -1,0 +1,75 @@
+import type { RelockMs } from '@/store/reducers/session/record';
+
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import { SectionTitle, ToggleSwitch } from '@/components/atoms';
+import { ChoiceGroup, MenuRow } from '@/components/molecules';
+import { useBiometricName } from '@/hooks/session/useBiometricName';
+import { useLockSettings } from '@/hooks/session/useLockSettings';
+
+import PasswordCheck from './PasswordCheck';
+
+const RELOCK = 'Lock after leaving the app';
+const RELOCK_OPTIONS: { label: string; value: RelockMs }[] = [
+  { label: 'At once', value: 0 },
+  { label: 'After 1 minute', value: 60_000 },
+  { label: 'After 5 minutes', value: 300_000 },
+];
+const FRESH_CHECK = 'Check before Unset';
+
+export default function LockSection() {
+  const settings = useLockSettings();
+  const { icon, name } = useBiometricName();
+  const label = `Unlock with ${name}`;
+
+  if (!settings.offered) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>This device</SectionTitle>
+      <MenuRow
+        detail={
+          settings.on
+            ? 'Needed to open the app'
+            : 'Off: anybody who can unlock this device can open the app'
+        }
+        icon={icon}
+        label={label}
+        trailing={
+          <ToggleSwitch
+            disabled={settings.busy}
+            label={label}
+            onChange={settings.setOn}
+            value={settings.on}
+          />
+        }
+      />
+      {settings.on && (
+        <>
+          <MenuRow
+            detail="Ask again before a saved code is used"
+            icon={ShieldCheck}
+            label={FRESH_CHECK}
+            trailing={
+              <ToggleSwitch
+                disabled={settings.busy}
+                label={FRESH_CHECK}
+                onChange={settings.setCheckBeforeUnset}
+                value={settings.checkBeforeUnset}
+              />
+            }
+          />
+          <SectionTitle>{RELOCK}</SectionTitle>
+          <ChoiceGroup
+            label={RELOCK}
+            onChange={settings.setRelockMs}
+            options={RELOCK_OPTIONS}
+            value={settings.relockMs}
+          />
+        </>
+      )}
+      {settings.passwordCheck && <PasswordCheck {...settings.passwordCheck} />}
+    </>
+  );
+}

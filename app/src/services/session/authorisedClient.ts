@@ -1,0 +1,57 @@
+import type { Context } from './context';
+import type { TokenKeeper } from './tokens';
+
+import { COMMAND_START_MS } from '@remote-alarm/protocol';
+
+import {
+  endsSignIn,
+  FailureError,
+  failureOf,
+  LOCKED,
+  UNREACHABLE,
+} from '@/data/failures';
+import { aimed, clientOver } from '@/data/httpClient';
+
+import { startStopwatch } from './stopwatch';
+
+/** Sends with the session token, and once more with a new one if that was refused. */
+export const createAuthorisedClient = (
+  { clock, record, send }: Context,
+  tokens: TokenKeeper,
+) =>
+  clientOver(async (request) => {
+    const held = tokens.held();
+    const signInId = record().account?.signInId;
+    const waited = startStopwatch(clock);
+
+    async function attempt(mayRetry: boolean) {
+      const token = await tokens.current();
+      if (!held || held !== tokens.held()) {
+        throw new FailureError(LOCKED);
+      }
+      // A slow refresh must not turn a tap into something that happens later.
+      if (waited() >= COMMAND_START_MS) {
+        throw new FailureError(UNREACHABLE);
+      }
+      try {
+        return await aimed(send, held.relayUrl, token)(request);
+      } catch (error) {
+        const failure = failureOf(error);
+        if (failure.error !== 'sessionExpired' && !endsSignIn(failure)) {
+          throw error;
+        }
+        tokens.distrust(token);
+        if (!mayRetry) {
+          throw error;
+        }
+        return attempt(false);
+      }
+    }
+
+    const reply = await attempt(true);
+    // A slow reply must not refill a cache that has been wiped meanwhile.
+    if (record().account?.signInId !== signInId) {
+      throw new FailureError(LOCKED);
+    }
+    return reply;
+  });

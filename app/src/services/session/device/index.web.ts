@@ -1,0 +1,34 @@
+import type { ThisDevice } from './types';
+
+// In order, because each browser also claims to be the ones after it.
+const BROWSERS: [RegExp, string][] = [
+  [/Edg/, 'Edge'],
+  [/Firefox|FxiOS/, 'Firefox'],
+  [/Chrome|CriOS/, 'Chrome'],
+  [/Safari/, 'Safari'],
+];
+const SYSTEMS: [RegExp, string][] = [
+  [/iPhone/, 'iPhone'],
+  [/iPad/, 'iPad'],
+  [/Android/, 'Android'],
+  [/Windows/, 'Windows'],
+  [/Mac OS/, 'Mac'],
+  [/CrOS/, 'ChromeOS'],
+  [/Linux/, 'Linux'],
+];
+
+const firstClaimed = (names: [RegExp, string][]) =>
+  names.find(([pattern]) => pattern.test(navigator.userAgent))?.[1];
+
+export const thisDevice: ThisDevice = {
+  createMutex: () => async (task) =>
+    await navigator.locks.request('remote-alarm.session', task),
+  name() {
+    const browser = firstClaimed(BROWSERS) ?? 'Browser';
+    const system = firstClaimed(SYSTEMS);
+    return system ? `${browser} on ${system}` : browser;
+  },
+  ownRelay: location.origin,
+  // A page has no such clock, so only the date shows it a sleep.
+  uptimeMs: () => 0,
+};

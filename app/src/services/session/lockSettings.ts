@@ -1,0 +1,93 @@
+import type { Context } from './context';
+import type { Prompts } from './prompts';
+import type { TokenKeeper } from './tokens';
+import type { LockSettings } from './types';
+
+import { FailureError, LOCKED } from '@/data/failures';
+import { logIn, logOut } from '@/data/services/account';
+import { biometrics } from '@/services/biometrics';
+import { keystore } from '@/services/keystore';
+
+import { succeeds } from './context';
+import { orNotStored } from './recordStorage';
+
+const ENROL_PROMPT = { fallback: 'Cancel', title: 'Lock Remote Alarm' };
+const CONFIRM_PROMPT = { fallback: 'Use password', title: 'Confirm it’s you' };
+
+/**
+ * A switch writes the new copy of the token, then the record, and then removes the old copy. A launch
+ * removes whichever copy the record does not name, so a kill at any point leaves one that works.
+ */
+export function createLockSettings(
+  context: Context,
+  tokens: TokenKeeper,
+  prompts: Prompts,
+): LockSettings {
+  const { client, exclusively, findBiometrics, move, record, save } = context;
+
+  function signedIn() {
+    const held = tokens.held();
+    const { account } = record();
+    if (!held || !account) {
+      throw new FailureError(LOCKED);
+    }
+    return { ...held, email: account.user.email };
+  }
+
+  async function dropUngatedCopy() {
+    const before = record().biometrics;
+    await save({ biometrics: 'on' });
+    try {
+      await orNotStored(keystore.remove('refreshToken'));
+    } catch (error) {
+      await save({ biometrics: before });
+      throw error;
+    }
+  }
+
+  return {
+    change: (change) => exclusively(() => save(change)),
+    async confirmWithBiometrics() {
+      const reading = await prompts.show(() => biometrics.read(CONFIRM_PROMPT));
+      return reading.outcome;
+    },
+    async confirmWithPassword(password) {
+      const { email, relayUrl } = signedIn();
+      // A sign-in of its own, ended at once, leaves the live connection alone.
+      const { token } = await logIn(client(relayUrl), { email, password });
+      await succeeds(logOut(client(relayUrl, token)));
+    },
+    turnOff: () =>
+      exclusively(async () => {
+        const { refreshToken } = signedIn();
+        try {
+          await orNotStored(keystore.write('refreshToken', refreshToken));
+          await save({ biometrics: 'off' });
+          await succeeds(biometrics.remove());
+        } finally {
+          if (record().biometrics === 'on') {
+            await succeeds(keystore.remove('refreshToken'));
+          }
+          // Declining the offer opens the app even if nothing could be stored.
+          move({ type: 'offerAnswered' });
+        }
+      }),
+    async turnOn() {
+      const { email, refreshToken } = signedIn();
+      const { outcome } = await prompts.show(() =>
+        biometrics.enrol(refreshToken, email, ENROL_PROMPT),
+      );
+      await exclusively(async () => {
+        const current = tokens.held()?.refreshToken === refreshToken;
+        if (outcome === 'released' && current) {
+          await dropUngatedCopy();
+          move({ type: 'offerAnswered' });
+        } else {
+          await succeeds(biometrics.remove());
+          await findBiometrics();
+        }
+      });
+      return outcome;
+    },
+  };
+}

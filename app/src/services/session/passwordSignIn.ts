@@ -1,0 +1,100 @@
+import type { Reason } from '@/store/reducers/session/gate';
+import type { SessionRecord } from '@/store/reducers/session/record';
+import type { Context } from './context';
+import type { Endings } from './endings';
+import type { TokenKeeper } from './tokens';
+import type { SignInDetails, SignInNotice } from './types';
+
+import { nameSchema } from '@remote-alarm/protocol';
+
+import { logIn } from '@/data/services/account';
+import { biometrics } from '@/services/biometrics';
+import { keystore } from '@/services/keystore';
+import { recordChanged } from '@/store/reducers/session';
+import { sameAccount } from '@/store/reducers/session/record';
+
+import { succeeds } from './context';
+import { thisDevice } from './device';
+import { readRecord, writeRecord } from './recordStorage';
+
+interface Keeping {
+  mode: SessionRecord['biometrics'];
+  notice?: SignInNotice;
+  offer: boolean;
+}
+
+/** After these the gate cannot be relied on, so it is set up afresh, with the user's consent. */
+const GATE_FAULTS = new Set<Reason | undefined>([
+  'broken',
+  'gone',
+  'notEnrolled',
+]);
+
+export function createPasswordSignIn(
+  context: Context,
+  tokens: TokenKeeper,
+  endings: Endings,
+) {
+  const { client, dispatch, findBiometrics, gate, move, record } = context;
+
+  async function keep(refreshToken: string): Promise<Keeping> {
+    const available = (await findBiometrics()) !== undefined;
+    const mode = record().biometrics;
+    if (mode === 'on') {
+      const sound = !GATE_FAULTS.has(gate().reason);
+      if (sound && (await succeeds(biometrics.replace(refreshToken)))) {
+        return { mode, offer: false };
+      }
+      await succeeds(biometrics.remove());
+      if (available) {
+        // The token stays in memory until the offer is answered, so the lock never drops unasked.
+        return { mode, offer: true };
+      }
+    }
+    const offer = available && mode === 'unasked';
+    if (!(await succeeds(keystore.write('refreshToken', refreshToken)))) {
+      return { mode, notice: 'notKept', offer: false };
+    }
+    return mode === 'on'
+      ? { mode: 'unasked', notice: 'biometricsOff', offer }
+      : { mode, offer };
+  }
+
+  return async ({ email, password, relayUrl }: SignInDetails) => {
+    // Refuses before the relay hears anything, if a newer app owns the storage.
+    await readRecord();
+    await endings.followOtherTab();
+    const before = record();
+    const { refreshToken, signInId, token, user } = await logIn(
+      client(relayUrl),
+      {
+        deviceName: nameSchema.safeParse(thisDevice.name()).data,
+        email,
+        password,
+        replaces:
+          before.relayUrl === relayUrl ? before.account?.signInId : undefined,
+      },
+    );
+    const signedIn = { account: { signInId, user }, relayUrl };
+
+    if (!sameAccount(before, { ...before, ...signedIn })) {
+      tokens.drop();
+      await endings.eraseAccount();
+    }
+    await succeeds(keystore.remove('alertsToken'));
+    const { mode, notice, offer } = await keep(refreshToken);
+    const next = {
+      ...record(),
+      ...signedIn,
+      bar: undefined,
+      biometrics: mode,
+      failures: 0,
+    };
+    // Full storage must not keep an owner from their alarm.
+    const recorded = await succeeds(writeRecord(next));
+    tokens.hold(relayUrl, refreshToken, token);
+    dispatch(recordChanged(next));
+    move({ offer, type: 'passwordAccepted' });
+    return recorded ? notice : 'notKept';
+  };
+}
