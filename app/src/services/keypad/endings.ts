@@ -1,0 +1,65 @@
+import type { KeypadClosed, Outcome } from '@remote-alarm/protocol';
+
+/** Why there is no keypad just now, in words for its user. */
+export interface Ending {
+  /** `expected` is nobody's fault. After `interrupted`, what was typed is in doubt. */
+  kind: 'expected' | 'interrupted' | 'refused';
+  message: string;
+  title: string;
+}
+
+const expected = (message: string): Ending => ({
+  kind: 'expected',
+  message,
+  title: 'Keypad closed',
+});
+
+const interrupted = (cause: string): Ending => ({
+  kind: 'interrupted',
+  message: `${cause}. No later key was passed on.`,
+  title: 'Keypad interrupted',
+});
+
+const refused = (message: string): Ending => ({
+  kind: 'refused',
+  message,
+  title: 'The keypad did not open',
+});
+
+export const ENDINGS = {
+  background: expected('It closes whenever you leave the app.'),
+  closed: expected('The session was ended.'),
+  idle: expected('No key was pressed for 60 seconds.'),
+  keyLate: interrupted('A key arrived too late'),
+  keyLost: interrupted('A key was lost on the way'),
+  linkLost: interrupted('The connection was lost'),
+  lockedOut: {
+    kind: 'refused',
+    message: 'Too many wrong codes. Try again later.',
+    title: 'Keypad locked',
+  },
+  noDisplay: refused('The panel sent no display.'),
+  panelOffline: interrupted('The panel stopped answering'),
+  stillBusy: refused('Somebody else is still using it.'),
+  unconfirmed: {
+    kind: 'interrupted',
+    message: 'The panel did not confirm your last keys. Check what it did.',
+    title: 'Keypad interrupted',
+  },
+  unknown: expected('The session was ended.'),
+} satisfies Record<string, Ending>;
+
+export const asSentence = (text: string) => text.replace(/\.?$/, '.');
+
+export function endingOfClose({ message, reason }: KeypadClosed): Ending {
+  const ending: Ending = ENDINGS[reason];
+  return message ? { ...ending, message: asSentence(message) } : ending;
+}
+
+export function endingOfOutcome({ message, reason, status }: Outcome): Ending {
+  if (status === 'timeout') {
+    return refused('It timed out: the panel did not answer.');
+  }
+  const ending = reason === 'lockedOut' ? ENDINGS.lockedOut : refused('');
+  return { ...ending, message: asSentence(message ?? 'The panel refused') };
+}
