@@ -54,6 +54,8 @@ export type SiteEvent = z.infer<typeof siteEventSchema>;
 export const zoneActivitySchema = z.object({
   at: timeSchema,
   id: idSchema,
+  /** The arrival number of its event. */
+  seq: z.int(),
   siteId: idSchema,
   state: zoneStateSchema,
   zoneNumber: itemNumberSchema,
