@@ -1,3 +1,4 @@
+import type { Clock } from '@remote-alarm/protocol';
 import type { DriverTools } from './panelDriver';
 
 import { COMMAND_TIMEOUT_MS } from '@remote-alarm/protocol';
@@ -8,23 +9,28 @@ const framesOf = (error: unknown) =>
     ? error.stack?.split('\n').filter((line) => /^\s+at /.test(line))
     : undefined;
 
+export function within<Result>(
+  clock: Clock,
+  ms: number,
+  work: Promise<Result>,
+  otherwise: Result,
+) {
+  return new Promise<Result>((resolve, reject) => {
+    const cancel = clock.after(ms, () => resolve(otherwise));
+    void work.then(resolve, reject).then(cancel);
+  });
+}
+
 /** The driver's answer, or `unknown` if it throws or never gives one. */
-export function callDriver<Answer>(
+export async function callDriver<Answer>(
   { clock, log }: DriverTools,
   call: () => Promise<Answer>,
   unknown: Answer,
 ): Promise<Answer> {
-  return new Promise((resolve) => {
-    const cancel = clock.after(COMMAND_TIMEOUT_MS, () => resolve(unknown));
-    void (async () => {
-      try {
-        resolve(await call());
-      } catch (error) {
-        log.error({ frames: framesOf(error) }, 'The panel driver failed');
-        resolve(unknown);
-      } finally {
-        cancel();
-      }
-    })();
-  });
+  try {
+    return await within(clock, COMMAND_TIMEOUT_MS, call(), unknown);
+  } catch (error) {
+    log.error({ frames: framesOf(error) }, 'The panel driver failed');
+    return unknown;
+  }
 }

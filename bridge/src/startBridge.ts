@@ -17,12 +17,16 @@ import { pino } from 'pino';
 
 import { CommandGate } from './commands/commandGate';
 import { UnsetHistory } from './commands/unsetHistory';
+import { within } from './driverCall';
 import { KeypadDesk } from './keypad/keypadDesk';
 import { DEFAULT_LIMITS } from './limits';
 import { RelayLink } from './link/relayLink';
 import { RelayTime } from './link/relayTime';
 import { Outbox } from './outbox/outbox';
 import { Reporter } from './reports/reporter';
+
+/** How long a bridge that is stopping waits for a silent panel to let go of its keypad. */
+const KEYPAD_RELEASE_MS = 2000;
 
 export interface BridgeOptions {
   clock?: Clock;
@@ -136,7 +140,7 @@ export async function startBridge(options: BridgeOptions): Promise<Bridge> {
     reporter.stop();
     link.close();
     try {
-      await released;
+      await within(clock, KEYPAD_RELEASE_MS, released, undefined);
       await driver.stop();
     } finally {
       outbox.close();

@@ -28,6 +28,7 @@ export class RelayTime {
   }
 
   refresh() {
+    this.noticeJump();
     const sentAt = this.local.monotonic();
     this.link.send('time', (relayNow) => {
       this.clock.observe(sentAt, relayNow);
@@ -41,11 +42,8 @@ export class RelayTime {
   }
 
   trusted() {
-    const origin = originOf(this.local);
-    const jumped = Math.abs(origin - this.localOrigin) > JUMP_MS;
-    this.localOrigin = origin;
-    if (jumped) {
-      this.restart();
+    if (this.noticeJump()) {
+      this.refresh();
     }
     return this.clock.trusted();
   }
@@ -75,6 +73,16 @@ export class RelayTime {
     }
     const assumed = originOf(this.clock);
     return () => Math.round(originOf(this.clock) - assumed);
+  }
+
+  private noticeJump() {
+    const origin = originOf(this.local);
+    const jumped = Math.abs(origin - this.localOrigin) > JUMP_MS;
+    this.localOrigin = origin;
+    if (jumped) {
+      this.clock.distrust();
+    }
+    return jumped;
   }
 }
 

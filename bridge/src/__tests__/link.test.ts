@@ -1,0 +1,109 @@
+import { join } from 'node:path';
+import { until } from '@remote-alarm/testkit';
+import { testWorld } from '@remote-alarm/testkit/vitest';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { standInDriver, StandInPanel, startBridge } from '..';
+import { bridgeOnScript } from './scriptedRelay';
+
+async function secondBridge(world, panel, options = {}) {
+  const { clock, folder } = world;
+  const bridge = await startBridge({
+    clock,
+    dataDir: join(folder, 'second'),
+    driver: standInDriver(
+      new StandInPanel({ clock, layout: 'home', userCode: '1234' }),
+    ),
+    panelId: panel.panelId,
+    relayUrl: panel.link.url,
+    secret: panel.secret,
+    ...options,
+  });
+  onTestFinished(() => bridge.stop());
+  return bridge;
+}
+
+test('plain HTTP is refused off loopback, before anything is made or dialled', async () => {
+  await expect(
+    startBridge({ panelId: 'HOME01', relayUrl: 'http://relay.invalid' }),
+  ).rejects.toThrow(/Use an https:\/\/ address/);
+});
+
+test('settings work as people paste them', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household({ started: false });
+  await secondBridge(world, panel, {
+    panelId: ` ${panel.panelId.toLowerCase()} `,
+    relayUrl: ` ${panel.link.url.toUpperCase()}/app/\n`,
+    secret: `${panel.secret}\r\n`,
+  });
+  expect((await phone.online(site.id)).state).toBe('unset');
+});
+
+test('it gives up on a wrong secret, and says so', async () => {
+  const world = await testWorld();
+  const panel = await world.addPanel({ started: false });
+  const bridge = await secondBridge(world, panel, { secret: 'wrong' });
+  expect((await bridge.failed).message).toMatch(
+    /^The relay refused this bridge: .*secret/,
+  );
+});
+
+test('it gives way to a newer bridge for its panel', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household();
+  await secondBridge(world, panel);
+  expect((await panel.bridge().failed).message).toMatch(/Another bridge/);
+  await expect
+    .poll(() => phone.command(site.id, 'set'))
+    .toMatchObject({ status: 'acked' });
+  expect(panel.standIn.inspect().commands).toEqual([]);
+});
+
+test('it keeps dialling a relay that refuses for a while, or sends it away', async () => {
+  let refusals = 0;
+  const busy = { error: 'storeUnavailable', message: 'Not just now' };
+  const rig = await bridgeOnScript({
+    script: { admit: () => (refusals++ < 2 ? busy : undefined) },
+    wait: false,
+  });
+  const snapshotsAfterWaiting = () => {
+    rig.jump(200);
+    return rig.stored('snapshot').length;
+  };
+  await expect.poll(snapshotsAfterWaiting).toBe(1);
+  rig.links.disconnectSockets();
+  await expect.poll(snapshotsAfterWaiting).toBe(2);
+});
+
+test('what happened during a cut arrives as one snapshot, not as old messages', async () => {
+  const rig = await bridgeOnScript();
+  rig.dropLink();
+  await until(() => rig.logs().includes('No link'));
+  rig.heard.length = 0;
+  rig.standIn.wall({ action: 'set' });
+  rig.jump(60_000);
+  await rig.online();
+  expect(rig.heard).toMatchObject([
+    { name: 'report', payload: { snapshot: { areas: [{ arm: 'set' }, {}] } } },
+  ]);
+});
+
+test('a silent panel goes offline, stays so through a restart, and returns when it answers', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household();
+  await world.advance(100_000);
+  expect((await phone.site(site.id)).online).toBe(true);
+
+  panel.standIn.configure({ heartbeat: false });
+  await world.advance(91_000);
+  await expect.poll(() => phone.site(site.id)).toMatchObject({ online: false });
+  await world.restartRelay();
+  await until(() => world.logs().split('Connected to the relay').length > 2);
+  await world.advance(21_000);
+  expect((await phone.site(site.id)).online).toBe(false);
+
+  panel.standIn.configure({ heartbeat: true });
+  await world.advance(20_000);
+  expect((await phone.online(site.id)).state).toBe('unset');
+});
