@@ -1,0 +1,161 @@
+import type { BridgeToRelay, Receipt } from '@remote-alarm/protocol';
+import type { Namespace, Socket } from 'socket.io';
+import type { Context } from './context';
+import type { Links } from './links/links';
+
+import {
+  BRIDGE_PROTOCOL,
+  bridgeAuthSchema,
+  reportSchema,
+} from '@remote-alarm/protocol';
+
+import { closeKeypad, countKeypadCode, showDisplay } from './keypad/fromBridge';
+import { Link } from './links/link';
+import { selectPanelSecrets } from './panels/queries';
+import {
+  logFault,
+  parseOrFail,
+  RelayFailure,
+  socketRefusal,
+  toFailure,
+} from './shared/failures';
+import { digest } from './shared/secrets';
+import { replyOf } from './shared/socketMessages';
+
+/** Messages from one bridge that may wait for the store at once. */
+const MAX_WAITING = 256;
+const MAX_WAITING_REPORTS = 16;
+
+const TOO_FAST: Receipt = {
+  error: 'tooManyTries',
+  message: 'This bridge is sending too fast',
+  stored: false,
+};
+
+interface Enrolment {
+  panelId: string;
+  secretHash: string;
+}
+
+async function authenticate(
+  { store }: Context,
+  auth: Record<string, unknown>,
+): Promise<Enrolment> {
+  if (auth.protocol !== BRIDGE_PROTOCOL) {
+    throw new RelayFailure(
+      'badRequest',
+      `This relay speaks bridge protocol ${BRIDGE_PROTOCOL}. Run the same version on both`,
+    );
+  }
+  const given = bridgeAuthSchema.safeParse(auth).data;
+  const [panel] = given
+    ? await selectPanelSecrets(store, { id: given.panelId })
+    : [];
+  if (!given || panel?.secretHash !== digest(given.secret)) {
+    throw new RelayFailure(
+      'wrongCredentials',
+      'The panel ID or bridge secret is wrong',
+    );
+  }
+  return { panelId: given.panelId, secretHash: panel.secretHash };
+}
+
+/** Admits bridges, and hands each of their messages to its subject. */
+export function serveBridges(
+  context: Context,
+  bridges: Namespace,
+  links: Links,
+  nodeId: number,
+) {
+  const { clock, log } = context;
+  const openedAt = new WeakMap<object, number>();
+
+  function fail(link: Link, error: unknown) {
+    if (error instanceof RelayFailure && error.code === 'badRequest') {
+      log.warn(
+        { panelId: link.panelId },
+        'Dropped a malformed message from a bridge',
+      );
+      return;
+    }
+    // What the bridge said is lost, so it must start again from a snapshot.
+    logFault(log, error);
+    link.hangUp();
+  }
+
+  const inTurn = (link: Link, task: () => Promise<void> | void) =>
+    void link.turns.take(task).catch((error: unknown) => fail(link, error));
+
+  async function receipt(link: Link, message: unknown): Promise<Receipt> {
+    try {
+      await link.report(parseOrFail(reportSchema, message));
+      return { stored: true };
+    } catch (error) {
+      return { ...toFailure(error, log), stored: false };
+    }
+  }
+
+  function receive(link: Link, event: keyof BridgeToRelay, args: unknown[]) {
+    const [message] = args;
+    const reply = replyOf(args);
+    const maxWaiting = event === 'report' ? MAX_WAITING_REPORTS : MAX_WAITING;
+    if (
+      !link.allowance.take(clock.monotonic()) ||
+      link.turns.waiting >= maxWaiting
+    ) {
+      return event === 'report' ? reply(TOO_FAST) : link.hangUp();
+    }
+    switch (event) {
+      case 'heartbeat':
+        links.heartbeat(link);
+        return inTurn(link, () => reply(link.online));
+      case 'keypad:closed':
+        return inTurn(link, () => closeKeypad(context, link, message));
+      case 'keypad:code':
+        return inTurn(link, () => countKeypadCode(context, link, message));
+      case 'keypad:display':
+        return inTurn(link, () => showDisplay(context, link, message));
+      case 'panel:gone':
+        return inTurn(link, () => link.panelGone());
+      case 'report':
+        return inTurn(link, async () => reply(await receipt(link, message)));
+      case 'time':
+        return reply(clock.now());
+    }
+  }
+
+  bridges.server.engine.on('connection', (connection: object) =>
+    openedAt.set(connection, clock.now()),
+  );
+
+  bridges.use((socket, next) => {
+    authenticate(context, socket.handshake.auth).then(
+      (enrolment) => {
+        socket.data = enrolment;
+        next();
+      },
+      (error: unknown) => next(socketRefusal(error, log)),
+    );
+  });
+
+  bridges.on('connection', (socket: Socket) => {
+    const { panelId, secretHash } = socket.data as Enrolment;
+    const link = new Link(context, socket, panelId);
+    links.add(link);
+    log.info({ panelId }, 'Bridge connected');
+    inTurn(link, () =>
+      link.claim({
+        nodeId,
+        openedAt: openedAt.get(socket.conn) ?? clock.now(),
+        secretHash,
+      }),
+    );
+    socket.onAny((event: keyof BridgeToRelay, ...args: unknown[]) =>
+      receive(link, event, args),
+    );
+    socket.on('disconnect', (reason) => {
+      log.info({ panelId, reason }, 'Bridge disconnected');
+      void links.remove(link);
+    });
+  });
+}

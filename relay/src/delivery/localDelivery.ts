@@ -1,0 +1,46 @@
+import type { Namespace } from 'socket.io';
+import type { Delivery } from './deliveries';
+
+import { SIGNED_OUT } from '../shared/failures';
+import { rooms } from './deliveries';
+
+interface Recipients {
+  bridges: Namespace;
+  phones: Namespace;
+  readNotices(): void;
+}
+
+/** Acts on the sockets that this node holds. */
+export function deliverLocally(
+  { bridges, phones, readNotices }: Recipients,
+  delivery: Delivery,
+) {
+  switch (delivery.kind) {
+    case 'closeLink':
+      // Closing the transport, unlike a disconnect packet, makes the bridge dial again.
+      bridges.sockets.get(delivery.linkId)?.conn.close();
+      break;
+    case 'endSignIn': {
+      const sockets = phones.local.in([
+        rooms.signIn(delivery.signInId),
+        rooms.alertsOfSignIn(delivery.signInId),
+      ]);
+      sockets.emit('session:ended', SIGNED_OUT);
+      sockets.disconnectSockets(true);
+      break;
+    }
+    case 'readNotices':
+      readNotices();
+      break;
+    case 'toBridge': {
+      const payload = delivery.payload === undefined ? [] : [delivery.payload];
+      bridges.sockets.get(delivery.linkId)?.emit(delivery.event, ...payload);
+      break;
+    }
+    case 'toPhones':
+      if (delivery.rooms.some((room) => phones.adapter.rooms.has(room))) {
+        phones.local.to(delivery.rooms).emit(delivery.event, delivery.payload);
+      }
+      break;
+  }
+}

@@ -1,0 +1,9 @@
+type Reply = (answer: unknown) => void;
+
+const ignore: Reply = () => undefined;
+
+/** The sender's callback. A client is free to leave it out, or to send anything in its place. */
+export function replyOf(args: unknown[]): Reply {
+  const last = args.at(-1);
+  return typeof last === 'function' ? (last as Reply) : ignore;
+}

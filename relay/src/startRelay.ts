@@ -1,0 +1,177 @@
+import type { AddressInfo } from 'node:net';
+import type { Clock } from '@remote-alarm/protocol';
+import type { Logger } from 'pino';
+import type { Tls } from './http/listener';
+import type { Limits } from './limits';
+import type { StoreLocation } from './store/store';
+
+import { isLoopback, systemClock } from '@remote-alarm/protocol';
+import { pino } from 'pino';
+import { Server } from 'socket.io';
+
+import { accountRoutes } from './accounts/routes';
+import { alertRoutes } from './alerts/routes';
+import { serveBridges } from './bridgeSockets';
+import { deriveKeys } from './cluster/keys';
+import { timeOutCommands } from './commands/outcomes';
+import { commandRoutes } from './commands/routes';
+import { eventRoutes } from './events/routes';
+import { createListener, listen } from './http/listener';
+import { serveHttp } from './http/server';
+import { DEFAULT_LIMITS } from './limits';
+import { Links } from './links/links';
+import {
+  buryDeadNodes,
+  logOutages,
+  RETURN_GRACE_MS,
+} from './links/reachability';
+import { servePhones } from './phoneSockets';
+import { openNode } from './relayNode';
+import { logFault } from './shared/failures';
+import { guessJudge } from './shared/guesses';
+import { siteRoutes } from './sites/routes';
+import { Chores } from './upkeep/chores';
+import { purgeOldRows } from './upkeep/retention';
+
+const SECOND_MS = 1000;
+const MINUTE_MS = 60 * SECOND_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+
+export interface RelayOptions {
+  /** A proxy in front ends TLS and sets X-Forwarded-For. */
+  behindProxy?: boolean;
+  clock?: Clock;
+  /** Shared by the nodes on one PostgreSQL database. */
+  clusterKey?: string;
+  host?: string;
+  limits?: Partial<Limits>;
+  log?: Logger;
+  port: number;
+  retentionDays?: number;
+  store: StoreLocation;
+  /** PEM text. */
+  tls?: Tls;
+  webRoot?: string;
+}
+
+export interface RunningRelay {
+  /** Finishes the requests and writes under way. Phones and bridges then dial again. */
+  close(): Promise<void>;
+  port: number;
+  url: string;
+}
+
+type OnClose = (close: () => Promise<unknown>) => void;
+
+async function assemble(
+  options: RelayOptions & { log: Logger },
+  onClose: OnClose,
+) {
+  const {
+    behindProxy,
+    clock = systemClock,
+    host = '127.0.0.1',
+    log,
+    retentionDays = 400,
+    tls,
+    webRoot,
+  } = options;
+  if (!isLoopback(host) && !tls && !behindProxy) {
+    throw new Error(
+      `Listening on ${host} would send codes in the clear. Give --tls-cert and --tls-key, or --behind-proxy`,
+    );
+  }
+  if (!(retentionDays >= 1)) {
+    throw new Error('Events must be kept for at least 1 day');
+  }
+  const keys = deriveKeys(options.clusterKey);
+  const limits = { ...DEFAULT_LIMITS, ...options.limits };
+  const listener = createListener(tls);
+  const io = new Server({
+    connectTimeout: 10 * SECOND_MS,
+    maxHttpBufferSize: limits.socketMessageBytes,
+    serveClient: false,
+  });
+
+  const { bridges, cluster, context, notices, phones } = await openNode({
+    clock,
+    io,
+    keys,
+    limits,
+    location: options.store,
+    log,
+    onClose,
+  });
+  // Before anybody can ask, so that a restart never shows a panel as online.
+  await buryDeadNodes(context, cluster);
+
+  const judge = guessJudge(context);
+  await serveHttp(context, {
+    behindProxy,
+    listener,
+    routes(api) {
+      accountRoutes(api, context, judge);
+      siteRoutes(api, context, judge);
+      commandRoutes(api, context, keys);
+      eventRoutes(api, context);
+      alertRoutes(api, context);
+    },
+    webRoot,
+  });
+
+  io.attach(listener);
+  const links = new Links(context);
+  serveBridges(context, bridges, links, cluster.nodeId);
+  const phoneSockets = servePhones(context, phones, notices);
+
+  const stopListening = await listen(listener, io, host, options.port);
+  const chores = new Chores(context);
+  onClose(async () => {
+    links.beginStopping();
+    phoneSockets.beginStopping();
+    await Promise.all([stopListening(), chores.stop()]);
+    await links.finishStopping();
+  });
+  chores.every(SECOND_MS, () => notices.catchUp());
+  chores.every(SECOND_MS, (horizon) => timeOutCommands(context, horizon));
+  chores.every(SECOND_MS, () => links.saveHeartbeats());
+  chores.every(SECOND_MS, () => links.watchSilence());
+  chores.every(SECOND_MS, () => buryDeadNodes(context, cluster));
+  chores.every(
+    SECOND_MS,
+    (horizon) => logOutages(context, horizon),
+    RETURN_GRACE_MS,
+  );
+  chores.every(HOUR_MS, () => phoneSockets.keepSignInsAlive());
+  chores.every(
+    HOUR_MS,
+    () => purgeOldRows(context, retentionDays, () => chores.stopped),
+    5 * MINUTE_MS,
+  );
+
+  const { port } = listener.address() as AddressInfo;
+  const url = `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`;
+  log.info({ nodeId: cluster.nodeId, url }, 'Relay started');
+  return { port, url };
+}
+
+export async function startRelay(options: RelayOptions): Promise<RunningRelay> {
+  const log = options.log ?? pino({ enabled: false });
+  const closers: Parameters<OnClose>[0][] = [];
+  let closed: Promise<void> | undefined;
+  const closeInReverse = async () => {
+    for (const close of closers.reverse()) {
+      await close().catch((error: unknown) => logFault(log, error));
+    }
+  };
+
+  try {
+    const address = await assemble({ ...options, log }, (close) =>
+      closers.push(close),
+    );
+    return { ...address, close: () => (closed ??= closeInReverse()) };
+  } catch (error) {
+    await closeInReverse();
+    throw error;
+  }
+}
