@@ -63,3 +63,6 @@ export function dayText(iso: string, now: number): string {
     })
   );
 }
+
+export const midnightBefore = (epochMs: number) =>
+  DateTime.fromMillis(epochMs).startOf('day').toMillis();

@@ -33,13 +33,7 @@ export const customColorsSchema = z.object({
 });
 export type CustomColors = z.infer<typeof customColorsSchema>;
 
-export const colorsOf = ({
-  alarm,
-  background,
-  primary,
-  surface,
-  text,
-}: Palette): CustomColors => ({ alarm, background, primary, surface, text });
+export const colorsOf = (palette: Palette) => customColorsSchema.parse(palette);
 
 const STEPS = 50;
 

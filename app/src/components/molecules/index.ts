@@ -10,4 +10,5 @@ export { default as LabelledField } from './LabelledField';
 export { default as LoadingRows } from './LoadingRows';
 export { default as MenuRow } from './MenuRow';
 export { default as PullToRefresh } from './PullToRefresh';
+export { default as StaleLine } from './StaleLine';
 export { default as TitleBar } from './TitleBar';

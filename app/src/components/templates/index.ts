@@ -1,1 +1,2 @@
 export { default as ScreenFrame } from './ScreenFrame';
+export { default as SiteFrame } from './SiteFrame';

@@ -4,7 +4,7 @@ import type { CustomColors } from '@/assets/theme';
 import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { customColorsSchema } from '@/assets/theme';
+import { customColorsSchema, faintPairs } from '@/assets/theme';
 
 import { persisted } from '../persisted';
 
@@ -33,11 +33,16 @@ const slice = createSlice({
   },
   selectors: {
     selectCustomColors: (state) => state.customColors,
+    selectIsTextFaint: ({ customColors, themeMode }) =>
+      themeMode === 'custom' &&
+      customColors !== undefined &&
+      faintPairs(customColors).some(({ color }) => color === 'text'),
     selectThemeMode: (state) => state.themeMode,
   },
 });
 
 export const { customColorsSaved, themeChosen, themeReset } = slice.actions;
-export const { selectCustomColors, selectThemeMode } = slice.selectors;
+export const { selectCustomColors, selectIsTextFaint, selectThemeMode } =
+  slice.selectors;
 export const appearanceReducer = () =>
   persisted({ key: slice.name, schema, version: 1 }, slice.reducer);

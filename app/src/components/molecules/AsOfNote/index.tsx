@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Glyph } from '@/components/atoms';
-import { useRuntime } from '@/runtime/context';
+import { useToday } from '@/hooks/history/useToday';
 import { whenText } from '@/utils/time';
 
 type Props = {
@@ -12,7 +12,7 @@ type Props = {
 };
 
 export default function AsOfNote({ at, lead = 'Last known, as of' }: Props) {
-  const { clock } = useRuntime();
+  const today = useToday();
   if (!at) {
     return null;
   }
@@ -20,7 +20,7 @@ export default function AsOfNote({ at, lead = 'Last known, as of' }: Props) {
     <View style={styles.note}>
       <Glyph color="muted" icon={Clock} size={14} />
       <AppText color="muted" style={styles.words} variant="caption">
-        {`${lead} ${whenText(at, clock.now())}`}
+        {`${lead} ${whenText(at, today)}`}
       </AppText>
     </View>
   );

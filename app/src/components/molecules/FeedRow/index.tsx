@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/assets/theme';
 import { AppText, Card, IconDisc } from '@/components/atoms';
+import { useBreakpoint } from '@/hooks/theme';
 
 type Props = {
   detail?: string;
@@ -13,6 +14,8 @@ type Props = {
   /** All that the row shows, as the screen reader should say it. */
   label?: string;
   onPress?: () => void;
+  /** A StateTag: at the right, or under the words where there is no room. */
+  tag?: ReactNode;
   time?: string;
   title: string;
   tone?: Tone;
@@ -24,11 +27,13 @@ export default function FeedRow({
   icon,
   label,
   onPress,
+  tag,
   time,
   title,
   tone,
   trailing,
 }: Props) {
+  const { isNarrow } = useBreakpoint();
   const spoken = label ?? [title, detail, time].filter(Boolean).join(', ');
   return (
     <Card label={spoken} onPress={onPress} style={styles.row}>
@@ -45,7 +50,9 @@ export default function FeedRow({
             {time}
           </AppText>
         )}
+        {isNarrow && tag}
       </View>
+      {!isNarrow && tag}
       {trailing}
     </Card>
   );

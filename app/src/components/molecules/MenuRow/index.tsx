@@ -16,6 +16,8 @@ type Props = {
   onPress?: () => void;
   /** Takes the chevron's place. A control here needs a row without `onPress`. */
   trailing?: ReactNode;
+  /** The present choice, before the chevron. */
+  value?: string;
 };
 
 export default function MenuRow({
@@ -26,11 +28,12 @@ export default function MenuRow({
   label,
   onPress,
   trailing,
+  value,
 }: Props) {
   const leadsOn = onPress && !danger;
   return (
     <Card
-      accessibilityHint={onPress && detail}
+      accessibilityHint={onPress && (detail ?? value)}
       disabled={disabled}
       label={label}
       onPress={onPress}
@@ -45,6 +48,11 @@ export default function MenuRow({
           </AppText>
         )}
       </View>
+      {Boolean(value) && (
+        <AppText color="muted" style={styles.value} variant="bodySmall">
+          {value}
+        </AppText>
+      )}
       {trailing ?? (leadsOn && <Glyph color="muted" icon={ChevronRight} />)}
     </Card>
   );
@@ -59,5 +67,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 5,
   },
+  value: { maxWidth: '45%' },
   words: { flex: 1, gap: 2, paddingVertical: 7 },
 });

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM, SPACE } from '@/assets/theme';
 import { AppText, Card, IconDisc } from '@/components/atoms';
 
+import PrivacyCover from '../PrivacyCover';
 import ToastHost from '../ToastHost';
 
 type Props = {
@@ -93,7 +94,9 @@ export default function Dialog({
           {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
         </Card>
       </KeyboardAvoidingView>
+      {/* A modal lies above the app's own toasts and cover, so it brings its own. */}
       <ToastHost />
+      <PrivacyCover />
     </Modal>
   );
 }

@@ -1,23 +1,16 @@
+import type { Help } from '../HelpDialog';
+
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/assets/theme';
-import { ActionButton, AppText, IconButton } from '@/components/atoms';
+import { IconButton } from '@/components/atoms';
 
-import Dialog from '../Dialog';
-
-export interface Help {
-  sections: { body: string; heading: string }[];
-  title: string;
-}
+import HelpDialog from '../HelpDialog';
 
 type Props = { help: Help };
 
 export default function HelpButton({ help }: Props) {
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-
   return (
     <>
       <IconButton
@@ -26,23 +19,7 @@ export default function HelpButton({ help }: Props) {
         label="Help"
         onPress={() => setOpen(true)}
       />
-      <Dialog
-        actions={<ActionButton label="Got it" onPress={close} />}
-        onClose={close}
-        title={help.title}
-        visible={open}
-      >
-        {help.sections.map(({ body, heading }) => (
-          <View key={heading} style={styles.section}>
-            <AppText color="primary" variant="rowTitle">
-              {heading}
-            </AppText>
-            <AppText variant="bodySmall">{body}</AppText>
-          </View>
-        ))}
-      </Dialog>
+      <HelpDialog help={help} onClose={() => setOpen(false)} visible={open} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ section: { gap: SPACE.tight } });

@@ -1,0 +1,28 @@
+import type { EventType } from '@remote-alarm/protocol';
+import type { LucideIcon } from 'lucide-react-native';
+import type { Tone } from '@/assets/theme';
+
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CloudFog from 'lucide-react-native/icons/cloud-fog';
+import Radar from 'lucide-react-native/icons/radar';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ToggleRight from 'lucide-react-native/icons/toggle-right';
+import Zap from 'lucide-react-native/icons/zap';
+
+import { STATE_LOOKS } from './alarmWords';
+
+export const EVENT_LOOKS: Record<
+  EventType,
+  { icon: LucideIcon; label: string; tone: Tone }
+> = {
+  alarm: STATE_LOOKS.alarm,
+  fault: STATE_LOOKS.fault,
+  fog: { icon: CloudFog, label: 'Fog', tone: 'primary' },
+  output: { icon: ToggleRight, label: 'Output', tone: 'primary' },
+  power: { icon: Zap, label: 'Power', tone: 'fault' },
+  set: STATE_LOOKS.set,
+  tamper: { icon: ShieldAlert, label: 'Tamper', tone: 'alarm' },
+  unknown: { icon: CircleQuestionMark, label: 'Unknown', tone: 'offline' },
+  unset: STATE_LOOKS.unset,
+  zone: { icon: Radar, label: 'Zone', tone: 'offline' },
+};
