@@ -1,4 +1,5 @@
 const SHIPPED_UNCOMPILED = [
+  '@bugsnag',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
@@ -12,7 +13,6 @@ const SHIPPED_UNCOMPILED = [
 ];
 
 const FAKES = {
-  '@bugsnag/react-native': 'bugsnag',
   '@react-native-async-storage/async-storage': 'asyncStorage',
   '@react-native-community/netinfo': 'netInfo',
   'react-native-haptic-feedback': 'haptics',

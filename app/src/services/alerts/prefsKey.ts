@@ -1,0 +1,1 @@
+export const alertPrefsKey = (siteId: string) => ['alertPrefs', siteId];

@@ -1,0 +1,20 @@
+import type { Cancel } from '@remote-alarm/protocol';
+import type { AppStore, RootState } from '.';
+
+/** Calls `onChange` with the selected value now, and again whenever it changes. */
+export function follow<Value>(
+  store: AppStore,
+  select: (state: RootState) => Value,
+  onChange: (value: Value, before?: Value) => unknown,
+): Cancel {
+  let value = select(store.getState());
+  const stop = store.subscribe(() => {
+    const before = value;
+    value = select(store.getState());
+    if (value !== before) {
+      onChange(value, before);
+    }
+  });
+  onChange(value);
+  return stop;
+}
