@@ -1,0 +1,128 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  atKeypad,
+  atOverview,
+  displayShows,
+  type,
+} from '../../../../jest/atKeypad';
+import { device } from '../../../../jest/device';
+import { press } from '../../../../jest/launchApp';
+
+const sees = async (words) =>
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+
+test.each(['cut', 'stall'])(
+  'keys pressed on a link that has just had a %s never arrive, and a fresh session starts clean',
+  async (fault) => {
+    const { app, keysAtPanel, keysReach, world } = await atKeypad();
+    await world.link[fault]();
+    type('1', '2', '3', '4', 'yes', '1');
+    await app.advance(30_000);
+    await world.link.restore();
+    await app.advance(15_000);
+
+    await sees('Keypad interrupted');
+    expect(screen.queryByTestId('keypad-display')).toBeNull();
+    expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+    await press('Reopen keypad');
+    await displayShows(/Unset/);
+    expect(await keysAtPanel()).toEqual([]);
+    type('5');
+    await keysReach(['5']);
+  },
+);
+
+test('unconfirmed keys are pointed out, and then end the session', async () => {
+  const { app, world } = await atKeypad();
+  await world.link.stall({ direction: 'fromRelay' });
+  type('1');
+  await app.advance(1000);
+  await sees('Keys are not being confirmed');
+  await app.advance(4000);
+  await sees(/did not confirm your last keys/);
+});
+
+test('a lost key ends the session, and later keys go nowhere', async () => {
+  const { app, keysAtPanel, panelReleased } = await atKeypad();
+  type('1');
+  jest.spyOn(app.runtime.link, 'sendKey').mockReturnValueOnce(true);
+  type('2', '3', '4', 'yes');
+
+  await sees(/A key was lost/);
+  await panelReleased();
+  expect(await keysAtPanel()).toEqual(['1']);
+});
+
+test('it warns for the last 10 s of a minute without a key, then closes the open menu', async () => {
+  const { app, panelReleased } = await atKeypad();
+  await app.advance(50_000);
+  await sees(/^Closing in \d+ s/);
+  type('menu');
+  await displayShows(/Menu/);
+  expect(screen.queryByText(/^Closing in/)).toBeNull();
+
+  await app.advance(60_000);
+  await sees('No key was pressed for 60 seconds.');
+  await panelReleased();
+  await press('Reopen keypad');
+  await displayShows(/Unset/);
+});
+
+test.each([
+  ['leaving the screen', () => press('Back')],
+  ['signing out', ({ runtime }) => act(() => runtime.session.signOut())],
+])('%s drops half-typed digits and frees the keypad', async (_, leave) => {
+  const { app, panelReleased, secondUser } = await atKeypad();
+  type('1', '2');
+  await displayShows('2 digits');
+  await leave(app);
+  await panelReleased();
+  expect((await (await secondUser()).keypad('open')).status).toBe('acked');
+});
+
+test('the background closes it, and coming back does not reopen it', async () => {
+  const { panelReleased } = await atKeypad();
+  type('1', '2');
+  await displayShows('2 digits');
+  act(() => device.appState.set('background'));
+  await panelReleased();
+
+  act(() => device.appState.set('active'));
+  await sees('It closes whenever you leave the app.');
+  await press('Reopen keypad');
+  await displayShows(/Unset/);
+});
+
+test('a panel that goes offline ends it, and it cannot be reopened until the panel is back', async () => {
+  const { panel } = await atKeypad();
+  await panel.stopBridge();
+  await sees('Keypad interrupted');
+  expect(
+    await screen.findByRole('button', { name: 'Panel not reachable' }),
+  ).toBeDisabled();
+
+  await panel.startBridge();
+  await press('Reopen keypad');
+  await displayShows(/Unset/);
+});
+
+test('five wrong codes end it with the reason', async () => {
+  await atKeypad();
+  for (let tries = 0; tries < 5; tries += 1) {
+    type('9', 'yes');
+  }
+  await sees('Keypad locked');
+  await sees(/wrong codes/i);
+});
+
+test('a panel that refuses to open says so', async () => {
+  const { panel } = await atOverview();
+  await panel.standIn.configure({ reply: 'refuse' });
+  await press('Keypad');
+  await sees('The keypad did not open');
+  await sees('The panel refused.');
+  await waitFor(() =>
+    expect(device.haptics.felt).toContain('notificationWarning'),
+  );
+});
