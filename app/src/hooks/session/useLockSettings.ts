@@ -4,10 +4,7 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/runtime/context';
 import { useAppSelector } from '@/store/hooks';
-import {
-  selectBiometricKind,
-  selectSessionRecord,
-} from '@/store/reducers/session';
+import { selectSessionRecord } from '@/store/reducers/session';
 
 import { reportingFailure } from './reportingFailure';
 import { useEnrolment } from './useEnrolment';
@@ -18,7 +15,6 @@ type Change = () => Promise<void>;
 export function useLockSettings() {
   const { lock } = useRuntime().session;
   const record = useAppSelector(selectSessionRecord);
-  const kind = useAppSelector(selectBiometricKind);
   const { enrol, enrolling } = useEnrolment();
   const [checking, setChecking] = useState(false);
   const [waiting, setWaiting] = useState<{ change: Change }>();
@@ -43,7 +39,6 @@ export function useLockSettings() {
   return {
     busy: checking || enrolling,
     checkBeforeUnset: record.checkBeforeUnset,
-    offered: on || kind !== undefined,
     on,
     passwordCheck: waiting && {
       cancel: () => setWaiting(undefined),

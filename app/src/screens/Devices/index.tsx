@@ -30,7 +30,7 @@ export default function DevicesScreen({
       help={help}
       onBack={navigation.goBack}
       scroll={false}
-      title="Signed-in devices"
+      title="Devices"
     >
       <FeedList
         empty={{ icon: Smartphone, title: 'No devices are signed in' }}

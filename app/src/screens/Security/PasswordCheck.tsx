@@ -22,7 +22,7 @@ export default function PasswordCheck({ cancel, confirm }: Props) {
   const { busy, problem, submit } = useSubmission(
     form,
     ({ password }) => confirm(password),
-    { wrongCredentials: 'password' },
+    { wrongPassword: 'password' },
   );
 
   return (

@@ -15,7 +15,7 @@ export const help: Help = {
       heading: 'Check before Unset',
     },
     {
-      body: 'Sign it out under Signed-in devices. If it held your user code, change that code at the panel too, because it also works at the wall keypad.',
+      body: 'Sign it out under Devices in Settings. If it held your user code, change that code at the panel too, because it also works at the wall keypad.',
       heading: 'A lost device',
     },
   ],

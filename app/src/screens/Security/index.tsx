@@ -1,37 +1,80 @@
 import type { RouteScreenProps } from '@/navigation/routes';
+import type { RelockMs } from '@/store/reducers/session/record';
 
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
-import { SectionTitle } from '@/components/atoms';
-import { MenuRow } from '@/components/molecules';
+import { SectionTitle, ToggleSwitch } from '@/components/atoms';
+import { ChoiceGroup, MenuRow } from '@/components/molecules';
 import { ScreenFrame } from '@/components/templates';
+import { useBiometricName } from '@/hooks/session/useBiometricName';
+import { useLockSettings } from '@/hooks/session/useLockSettings';
 
 import { help } from './help';
-import LockSection from './LockSection';
+import PasswordCheck from './PasswordCheck';
+
+const RELOCK = 'Lock after leaving the app';
+const RELOCK_OPTIONS: { label: string; value: RelockMs }[] = [
+  { label: 'At once', value: 0 },
+  { label: 'After 1 minute', value: 60_000 },
+  { label: 'After 5 minutes', value: 300_000 },
+];
+const FRESH_CHECK = 'Check before Unset';
 
 export default function SecurityScreen({
   navigation,
 }: RouteScreenProps<'Security'>) {
+  const settings = useLockSettings();
+  const { icon, name } = useBiometricName();
+  const label = `Unlock with ${name}`;
+
   return (
     <ScreenFrame help={help} onBack={navigation.goBack} title="Security">
       <View style={styles.rows}>
-        <LockSection />
-        <SectionTitle>Account</SectionTitle>
         <MenuRow
-          icon={RectangleEllipsis}
-          label="Change password"
-          onPress={() => navigation.navigate('ChangePassword')}
+          detail={
+            settings.on
+              ? 'Needed to open the app'
+              : 'Off: anybody who can unlock this device can open the app'
+          }
+          icon={icon}
+          label={label}
+          trailing={
+            <ToggleSwitch
+              disabled={settings.busy}
+              label={label}
+              onChange={settings.setOn}
+              value={settings.on}
+            />
+          }
         />
-        <MenuRow
-          detail="Sign out one that you have lost"
-          icon={MonitorSmartphone}
-          label="Signed-in devices"
-          onPress={() => navigation.navigate('Devices')}
-        />
+        {settings.on && (
+          <>
+            <MenuRow
+              detail="Ask again before a saved code is used"
+              icon={ShieldCheck}
+              label={FRESH_CHECK}
+              trailing={
+                <ToggleSwitch
+                  disabled={settings.busy}
+                  label={FRESH_CHECK}
+                  onChange={settings.setCheckBeforeUnset}
+                  value={settings.checkBeforeUnset}
+                />
+              }
+            />
+            <SectionTitle>{RELOCK}</SectionTitle>
+            <ChoiceGroup
+              label={RELOCK}
+              onChange={settings.setRelockMs}
+              options={RELOCK_OPTIONS}
+              value={settings.relockMs}
+            />
+          </>
+        )}
       </View>
+      {settings.passwordCheck && <PasswordCheck {...settings.passwordCheck} />}
     </ScreenFrame>
   );
 }

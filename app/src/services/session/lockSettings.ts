@@ -3,7 +3,7 @@ import type { Prompts } from './prompts';
 import type { TokenKeeper } from './tokens';
 import type { LockSettings } from './types';
 
-import { FailureError, LOCKED } from '@/data/failures';
+import { FailureError, failureOf, LOCKED } from '@/data/failures';
 import { logIn, logOut } from '@/data/services/account';
 import { biometrics } from '@/services/biometrics';
 import { keystore } from '@/services/keystore';
@@ -13,6 +13,15 @@ import { orNotStored } from './recordStorage';
 
 const ENROL_PROMPT = { fallback: 'Cancel', title: 'Lock Remote Alarm' };
 const CONFIRM_PROMPT = { fallback: 'Use password', title: 'Confirm it’s you' };
+
+function blamePassword(error: unknown): never {
+  throw failureOf(error).error === 'wrongCredentials'
+    ? new FailureError({
+        error: 'wrongPassword',
+        message: 'That is not your password',
+      })
+    : error;
+}
 
 /**
  * A switch writes the new copy of the token, then the record, and then removes the old copy. A launch
@@ -54,7 +63,10 @@ export function createLockSettings(
     async confirmWithPassword(password) {
       const { email, relayUrl } = signedIn();
       // A sign-in of its own, ended at once, leaves the live connection alone.
-      const { token } = await logIn(client(relayUrl), { email, password });
+      const { token } = await logIn(client(relayUrl), {
+        email,
+        password,
+      }).catch(blamePassword);
       await succeeds(logOut(client(relayUrl, token)));
     },
     turnOff: () =>
@@ -84,7 +96,10 @@ export function createLockSettings(
           move({ type: 'offerAnswered' });
         } else {
           await succeeds(biometrics.remove());
-          await findBiometrics();
+          // With nothing left to offer, as when an authenticator proves to have no PRF, the app opens.
+          if (!(await findBiometrics()) && record().biometrics !== 'on') {
+            move({ type: 'offerAnswered' });
+          }
         }
       });
       return outcome;

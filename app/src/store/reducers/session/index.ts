@@ -50,6 +50,8 @@ const sessionSlice = createSlice({
     selectIsCovered: ({ covered, gate }) =>
       covered && gate.phase === 'unlocked',
     selectIsUnlocked: ({ gate }) => gate.phase === 'unlocked',
+    selectOffersBiometrics: ({ biometricKind, record }) =>
+      biometricKind !== undefined || record.biometrics === 'on',
     selectRelayUrl: ({ record }) => record.account && record.relayUrl,
     selectSessionRecord: ({ record }) => record,
     selectSignInId: ({ record }) =>
@@ -69,6 +71,7 @@ export const {
   selectGate,
   selectIsCovered,
   selectIsUnlocked,
+  selectOffersBiometrics,
   selectRelayUrl,
   selectSessionRecord,
   selectSignInId,

@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+
+import { addAuthenticator, signInWithPasskey } from './authenticator';
+import {
+  appUrl,
+  button,
+  expect,
+  field,
+  signIn,
+  test,
+  text,
+} from './support/fixtures';
+
+const UNLOCK = 'Unlock with a passkey';
+const sitesTab = (page: Page) => page.getByRole('tab', { name: 'Sites' });
+
+async function enterPassword(page: Page, password: string) {
+  await field(page, 'Password').fill(password);
+  await field(page, 'Password').press('Enter');
+}
+
+async function openSettings(page: Page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(button(page, 'Change password')).toBeVisible();
+}
+
+async function setVisibility(page: Page, state: 'hidden' | 'visible') {
+  await page.evaluate(`
+    Object.defineProperty(document, 'visibilityState', { configurable: true, value: '${state}' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  `);
+}
+
+/** All that the browser has stored for the app, with bytes as text, and what its keys open. */
+const READ_STORAGE = `(async () => {
+  const settled = (request) => new Promise((done) => (request.onsuccess = () => done(request.result)));
+  const asText = (bytes) => new TextDecoder('latin1').decode(bytes);
+  const items = [];
+  for (const { name } of await indexedDB.databases()) {
+    const database = await settled(indexedDB.open(name));
+    for (const store of database.objectStoreNames) {
+      items.push(...(await settled(database.transaction(store).objectStore(store).getAll())));
+    }
+  }
+  const keyed = items.filter((item) => item.key instanceof CryptoKey);
+  return {
+    exportableKeys: keyed.filter(({ key }) => key.extractable).length,
+    opened: await Promise.all(keyed.map(async ({ data, iv, key }) =>
+      asText(await crypto.subtle.decrypt({ iv, name: 'AES-GCM' }, key, data)))),
+    readable: JSON.stringify(
+      [items, { ...localStorage }, { ...sessionStorage }, document.cookie],
+      (_name, value) => (value instanceof ArrayBuffer ? asText(value) : value),
+    ),
+  };
+})()`;
+
+const readStorage = (page: Page) =>
+  page.evaluate<{ exportableKeys: number; opened: string[]; readable: string }>(
+    READ_STORAGE,
+  );
+
+test('a passkey unlocks with one check, and opens the cache without the relay', async ({
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  const authenticator = await signInWithPasskey(page, appUrl(world), user);
+  await expect
+    .poll(async () => (await readStorage(page)).readable)
+    .toContain('Garage');
+  await page.route(/\/(auth|sites)\b/, (route) => route.abort());
+  const before = authenticator.checks();
+
+  await page.reload();
+
+  await expect(text(page, 'Home').first()).toBeVisible();
+  expect(authenticator.checks()).toBe(before + 1);
+});
+
+test('three failed checks show the password form, even after a reload', async ({
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  const authenticator = await signInWithPasskey(page, appUrl(world), user);
+  await authenticator.recognise(false);
+
+  await page.reload();
+  await expect(text(page, /^2 more tries/)).toBeVisible();
+  await button(page, UNLOCK).click();
+  await expect(text(page, /^1 more try/)).toBeVisible();
+  await button(page, UNLOCK).click();
+  await expect(field(page, 'Password')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Not recognised three times')).toBeVisible();
+  await expect(button(page, UNLOCK)).toBeHidden();
+  await enterPassword(page, user.password);
+
+  await expect(text(page, 'Home').first()).toBeVisible();
+});
+
+test('a tab that has been hidden locks, and the passkey opens a later sign-in too', async ({
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  const authenticator = await signInWithPasskey(page, appUrl(world), user);
+  await openSettings(page);
+  await button(page, /Security/).click();
+  await page.getByRole('radio', { name: 'At once' }).click();
+  await expect(page.getByRole('radio', { name: 'At once' })).toBeChecked();
+  await authenticator.recognise(false);
+
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+  await expect(text(page, 'Not recognised')).toBeVisible();
+  await expect(page.getByText('Home')).toHaveCount(0);
+  await button(page, 'Use password').click();
+  await enterPassword(page, user.password);
+  await expect(sitesTab(page)).toBeVisible();
+  await authenticator.recognise(true);
+  await page.reload();
+
+  await openSettings(page);
+  await button(page, 'Devices').click();
+  await expect(text(page, 'This device').last()).toBeVisible();
+  await expect(text(page, /^Chrome on /)).toHaveCount(1);
+});
+
+test('a password sign-in in a second tab does not make the first one wipe the browser', async ({
+  context,
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  await signInWithPasskey(page, appUrl(world), user);
+  await expect(text(page, 'Home').first()).toBeVisible();
+
+  // The second tab has no authenticator, so it has to use the password.
+  const second = await context.newPage();
+  await second.goto(appUrl(world));
+  await enterPassword(second, user.password);
+
+  await expect(sitesTab(page)).toBeHidden();
+  await expect(text(page, 'This device was signed out')).toBeHidden();
+  await second.reload();
+  await expect(text(second, 'Home').first()).toBeVisible();
+});
+
+test('the option is hidden with no authenticator, and at an IP address', async ({
+  page,
+  world,
+}) => {
+  const user = await world.addUser();
+  await signIn(page, appUrl(world), user);
+  await openSettings(page);
+  await expect(button(page, /Security/)).toHaveCount(0);
+
+  await addAuthenticator(page);
+  await signIn(page, `${world.url}/app/`, user);
+  await openSettings(page);
+  await expect(button(page, /Security/)).toHaveCount(0);
+});
+
+test('the option goes once an authenticator turns out to have no PRF', async ({
+  page,
+  world,
+}) => {
+  await addAuthenticator(page, { prf: false });
+  await signIn(page, appUrl(world), await world.addUser());
+
+  await button(page, 'Turn on').click();
+
+  await expect(page.getByTestId('toast')).toContainText('Not turned on');
+  await openSettings(page);
+  await expect(button(page, /Security/)).toHaveCount(0);
+});
+
+test('browser storage holds no readable token or code', async ({
+  page,
+  world,
+}) => {
+  const [user, panel] = await Promise.all([world.addUser(), world.addPanel()]);
+  const userCode = '907153';
+  const login = page.waitForResponse(/auth\/login/);
+  await signInWithPasskey(page, appUrl(world), user);
+  const { refreshToken, token } = await (await login).json();
+
+  await button(page, 'Add site').first().click();
+  await field(page, 'Name').fill('Home');
+  await field(page, 'Panel ID').fill(panel.panelId);
+  await field(page, 'Remote access code').fill(panel.accessCode);
+  await field(page, 'User code').fill(userCode);
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await readStorage(page)).opened.join())
+    .toContain(userCode);
+  await expect
+    .poll(async () => (await readStorage(page)).readable)
+    .toContain(panel.panelId);
+
+  const { exportableKeys, opened, readable } = await readStorage(page);
+  const secrets = [
+    refreshToken,
+    token,
+    userCode,
+    panel.accessCode,
+    user.password,
+    ...opened,
+  ];
+  expect(secrets.filter((secret) => readable.includes(secret))).toEqual([]);
+  expect(exportableKeys).toBe(0);
+  // Not even a script in the page gets these without the passkey.
+  expect(opened.join()).not.toMatch(new RegExp(`${refreshToken}|${token}`));
+});
