@@ -14,6 +14,12 @@ const display = (page) => page.getByTestId('keypad-display');
 const shows = (page, words) =>
   expect(display(page)).toHaveAccessibleName(words);
 
+const dashboardState = (page, word) =>
+  page
+    .getByTestId('status-hero')
+    .getByText(word, { exact: true })
+    .filter({ visible: true });
+
 async function atKeypad(page, world, options = {}) {
   const { panel, user } = await world.household(options);
   await signIn(page, appUrl(world), user);
@@ -41,7 +47,7 @@ test('sets, omits a zone through the menu and unsets, and the dashboard follows'
   await tap(page, ...'1234', 'Yes');
   await shows(page, /Set$/);
   await tap(page, 'Back');
-  await expect(text(page, 'Set').first()).toBeVisible();
+  await expect(dashboardState(page, 'Set')).toBeVisible();
 
   await tap(page, 'Keypad');
   await shows(page, /Set$/);
@@ -61,7 +67,7 @@ test('sets, omits a zone through the menu and unsets, and the dashboard follows'
   await tap(page, ...'1234', 'Yes');
   await shows(page, /Unset/);
   await tap(page, 'Back');
-  await expect(text(page, 'Set')).toHaveCount(0);
+  await expect(dashboardState(page, 'Unset')).toBeVisible();
 });
 
 test('takes a hardware keyboard, but not while help is open', async ({
@@ -89,6 +95,17 @@ test('takes a hardware keyboard, but not while help is open', async ({
   await page.keyboard.press('8');
   await page.keyboard.press('Enter');
   await keysReach([...'1234', 'yes', '5', 'no', 'menu', 'right', '8', 'yes']);
+});
+
+test('a key is pressed once by Space, and once by a screen reader’s click', async ({
+  page,
+  world,
+}) => {
+  const { keysReach } = await atKeypad(page, world);
+  await button(page, '6').press('Space');
+  await button(page, '7').dispatchEvent('click', { detail: 0 });
+  await tap(page, '8');
+  await keysReach([...'678']);
 });
 
 test.describe('on a small touch screen', () => {

@@ -16,6 +16,7 @@ import StatusStrip from './StatusStrip';
 
 /** A guess at the bars above and below, for the one frame before the room is measured. */
 const BARS_HEIGHT = 140;
+const TABLET_SIDE = 600;
 
 type Props = { siteId: string; spec: KeypadSpec };
 
@@ -25,6 +26,7 @@ export default function Faceplate({ siteId, spec }: Props) {
   const [room, setRoom] = useState({ height: height - BARS_HEIGHT, width });
   const size = measureKeypad(room, spec);
   const { columnWidth, gap, sideBySide } = size;
+  const onPhone = Math.min(height, width) < TABLET_SIDE;
   const keys = {
     enabled: status.phase === 'live' ? spec.keys : [],
     gap,
@@ -34,13 +36,17 @@ export default function Faceplate({ siteId, spec }: Props) {
   return (
     <View
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      style={styles.room}
+      style={[styles.room, onPhone && styles.underThumbs]}
     >
       <Card
         style={[
           styles.plate,
           sideBySide && styles.sideBySide,
-          { gap: sideBySide ? 2 * gap : gap, padding: size.padding },
+          {
+            gap: sideBySide ? 2 * gap : gap,
+            marginBottom: size.margin,
+            padding: size.padding,
+          },
         ]}
       >
         <View
@@ -91,4 +97,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   sideBySide: { flexDirection: 'row' },
+  // Within reach, and unmoved by a banner that appears halfway through a code.
+  underThumbs: { justifyContent: 'flex-end' },
 });

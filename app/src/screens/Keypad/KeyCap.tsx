@@ -32,11 +32,7 @@ function KeyCap({ enabled, input, value }: Props) {
     onFinalize: () => input.up(value),
     testID: `key-${value}`,
   });
-  // A screen reader activates a key without touching it.
-  const strike = () => {
-    input.down(value);
-    input.up(value);
-  };
+  const strike = () => input.strike(value);
 
   const fill = tone
     ? tintOf(palette, tone)

@@ -2,8 +2,8 @@ import { MIN_TARGET } from '@/assets/theme';
 
 export const SCREEN_PADDING = 8;
 export const LAMPS_HEIGHT = 28;
-const LARGEST = { columnWidth: 400, keyHeight: 72 };
-const ARROW_SHARE = 0.75;
+const LARGEST = { columnWidth: 400, keyHeight: 80 };
+const ARROW_SHARE = 0.7;
 
 export interface Room {
   height: number;
@@ -22,7 +22,9 @@ export function measureKeypad(
   const roomy = height >= (sideBySide ? 290 : 560);
   const gap = roomy ? 10 : 6;
   const margin = roomy ? 12 : 4;
-  const padding = roomy ? 16 : 8;
+  // On its side and under a banner, a small phone has room for the keys and little else.
+  const spare = height - 4 * MIN_TARGET - 3 * gap - 2;
+  const padding = roomy ? 16 : clamp(spare / 2, 0, 8);
   const inner = {
     height: height - 2 * (margin + padding + 1),
     width: width - 2 * (Math.max(margin, 8) + padding + 1),
@@ -64,6 +66,7 @@ export function measureKeypad(
       : lines * lineHeight + besideLines - 4 * gap + arrowHeight,
     keyHeight,
     lineHeight,
+    margin: clamp(spare / 2 - padding, 0, margin),
     padding,
     sideBySide,
   };

@@ -38,7 +38,7 @@ export function createKeyInput(
     repeating = { cancel, key };
   }
 
-  return {
+  const input = {
     down(key: Key) {
       const { keys, repeatMs = 0 } = spec() ?? {};
       stopRepeating();
@@ -56,6 +56,11 @@ export function createKeyInput(
       stopRepeating();
       held.set([]);
     },
+    /** A press with no touch, as a screen reader makes. */
+    strike(key: Key) {
+      input.down(key);
+      input.up(key);
+    },
     up(key: Key) {
       if (repeating?.key === key) {
         stopRepeating();
@@ -63,6 +68,7 @@ export function createKeyInput(
       held.set(held.get().filter((each) => each !== key));
     },
   };
+  return input;
 }
 
 export type KeyInput = ReturnType<typeof createKeyInput>;

@@ -5,6 +5,7 @@ const ROOMS = [
   ['a small phone', 320, 492],
   ['a small phone with a banner', 320, 420],
   ['a small phone on its side', 568, 264],
+  ['a small phone on its side with a banner', 568, 200],
   ['a phone', 390, 707],
   ['a phone on its side', 750, 313],
   ['a tablet', 1180, 740],
@@ -20,7 +21,10 @@ describe.each([2, 4])('with a display of %i lines', (lines) => {
 
     expect(displayHeight + LAMPS_HEIGHT + arrowHeight).toBeLessThan(headHeight);
     expect(
-      edges + digitsHeight + (size.sideBySide ? 0 : headHeight + gap),
+      edges +
+        size.margin +
+        digitsHeight +
+        (size.sideBySide ? 0 : headHeight + gap),
     ).toBeLessThanOrEqual(height);
     expect(
       edges + (size.sideBySide ? 2 * (columnWidth + gap) : columnWidth),

@@ -1,7 +1,8 @@
 import type { Key } from '@remote-alarm/protocol';
+import type { KeyInput } from '../keyInput';
 import type { KeypadDevice } from './types';
 
-import { DIGIT_KEYS } from '@remote-alarm/protocol';
+import { DIGIT_KEYS, KEYS } from '@remote-alarm/protocol';
 
 const KEYS_BY_NAME = new Map<string, Key>([
   ...DIGIT_KEYS.map((digit) => [digit, digit] as const),
@@ -24,14 +25,42 @@ function keyOf({ altKey, ctrlKey, key, metaKey }: KeyboardEvent) {
     : KEYS_BY_NAME.get(key.toLowerCase());
 }
 
+const keyAt = (target: EventTarget | null) =>
+  KEYS.find(
+    (key) =>
+      target instanceof Element && target.closest(`[data-testid="key-${key}"]`),
+  );
+
 /** Back, Help or a banner, if the user has moved the focus there. */
 function focusedControl() {
   const focused = document.activeElement;
   return focused instanceof HTMLElement &&
     focused !== document.body &&
-    !focused.dataset.testid?.startsWith('key-')
+    !keyAt(focused)
     ? focused
     : undefined;
+}
+
+/** A screen reader or voice control may click a key with no pointer, which no gesture hears. */
+function hearBareClicks(input: KeyInput, options: AddEventListenerOptions) {
+  let gestured = false;
+  window.addEventListener('pointerdown', () => (gestured = true), options);
+  window.addEventListener(
+    'keydown',
+    ({ key }) => (gestured = key === ' '),
+    options,
+  );
+  window.addEventListener(
+    'click',
+    ({ detail, target }) => {
+      const key = keyAt(target);
+      if (key && detail === 0 && !gestured) {
+        input.strike(key);
+      }
+      gestured = false;
+    },
+    options,
+  );
 }
 
 export const keypadDevice: KeypadDevice = {
@@ -67,6 +96,7 @@ export const keypadDevice: KeypadDevice = {
       }
     }
 
+    hearBareClicks(input, options);
     window.addEventListener('keydown', onDown, options);
     window.addEventListener('keyup', onUp, options);
     window.addEventListener('blur', input.releaseAll, {
