@@ -1,0 +1,2 @@
+export { addOrisecOptions, loadOrisecDriver } from './options';
+export { probeCommand } from './probe';
