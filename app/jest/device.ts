@@ -1,5 +1,5 @@
 import { appState } from './fakes/appState';
-import { storage } from './fakes/asyncStorage';
+import { fakeStorage } from './fakes/asyncStorage';
 import { crashReports } from './fakes/bugsnag';
 import { handset } from './fakes/handset';
 import { haptics } from './fakes/haptics';
@@ -18,7 +18,7 @@ export const device = {
   network,
   notifications,
   platform,
-  storage,
+  storage: fakeStorage,
 };
 
 export function resetDevice() {

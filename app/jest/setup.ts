@@ -17,10 +17,10 @@ const LIBRARY_NOISE = [
   'InteractionManager has been deprecated',
   'SafeAreaView has been deprecated',
 ];
-const { warn } = globalThis.console;
+const printWarning = globalThis.console.warn;
 globalThis.console.warn = (...parts) => {
   if (!LIBRARY_NOISE.some((noise) => String(parts[0]).includes(noise))) {
-    warn(...parts);
+    printWarning(...parts);
   }
 };
 
@@ -30,3 +30,20 @@ beforeAll(() => {
 });
 
 beforeEach(resetDevice);
+
+// A toast that is unmounted as it slides in still sets its timer, which would fail the next file.
+const timers = new Set<NodeJS.Timeout>();
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(real, _this, [run, ...rest]) {
+    const timer = real(
+      (...values) => {
+        timers.delete(timer);
+        run(...values);
+      },
+      ...rest,
+    );
+    timers.add(timer);
+    return timer;
+  },
+});
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));

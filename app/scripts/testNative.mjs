@@ -99,7 +99,7 @@ for (const platform of ['android', 'ios']) {
       ],
       ios: [
         'HandsetSpec.h',
-        /^- \(.+\)(\w+);/gm,
+        /^- \([^)]+\)(\w+);/gm,
         'ios/RemoteAlarm/Handset.mm',
         /^- \(.+\)(\w+)$/gm,
       ],

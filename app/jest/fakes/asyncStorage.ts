@@ -16,7 +16,7 @@ let held: undefined | { keys: RegExp; released: Promise<void> };
 const bytesOf = (values: Iterable<string>) =>
   [...values].reduce((sum, value) => sum + Buffer.byteLength(value), 0);
 
-export const storage = {
+export const fakeStorage = {
   /** Cuts matching rows short, as a torn write would. */
   corrupt(keys = /./) {
     rows.forEach((value, key) => {

@@ -16,9 +16,14 @@ const ANSWERS = {
     autoTrackSessions: false,
     releaseStage: 'production',
   },
-  getPayloadInfo: { breadcrumbs: [], threads: [] },
+  dispatchAsync: Promise.resolve(true),
+  getPayloadInfoAsync: { breadcrumbs: [], threads: [] },
 };
 
+NativeModules.BugsnagReactNativeEmitter = {
+  addListener() {},
+  removeListeners() {},
+};
 NativeModules.BugsnagReactNative = new Proxy(
   {},
   {

@@ -3,7 +3,7 @@ import type { Help } from '@/components/organisms';
 export const help: Help = {
   sections: [
     {
-      body: 'Alerts from all your sites arrive here. Unread alarms stay at the top until you open them; the rest are newest first.',
+      body: 'Alerts from all your sites arrive here. A dot marks those that you have not read. Unread alarms stay at the top until you open them; the rest are newest first.',
       heading: 'What you see',
     },
     {

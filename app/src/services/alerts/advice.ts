@@ -68,7 +68,7 @@ function aboutPermission({ permission, reach }: DeviceAlerting): Advice {
   return {
     ...off,
     cure: permission === 'unasked' ? 'ask' : 'settings',
-    message: `Allow them to be told of an alarm ${when}. ${INBOX_STILL_FILLS}`,
+    message: `Allow them, so that an alarm reaches you ${when}. ${INBOX_STILL_FILLS}`,
   };
 }
 

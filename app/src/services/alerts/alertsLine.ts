@@ -19,7 +19,7 @@ const CATCH_UP_MS = 60_000;
 
 /** The socket of a locked app. Its token can receive alerts and do nothing else. */
 export function holdAlertsLine(deps: AlertsDeps): Cancel {
-  const { clock, listen, push, session, store } = deps;
+  const { clock, link, listen, push, session, store } = deps;
   let connection: KeptConnection | undefined;
 
   async function catchUp(line: Line) {
@@ -62,6 +62,8 @@ export function holdAlertsLine(deps: AlertsDeps): Cancel {
     });
 
   const stops = [
+    // Only an unlocked app can fetch the token, should the sign-in have failed to.
+    link.on('up', () => session.alertsToken()),
     follow(
       store,
       (state) => (selectIsUnlocked(state) ? undefined : selectSignInId(state)),

@@ -26,7 +26,11 @@ export function startCrashReports(store: AppStore) {
   if (!Handset.crashReportsStarted()) {
     return;
   }
-  Bugsnag.start({ onBreadcrumb: () => false, onError: withoutFreeText });
+  Bugsnag.start({
+    logger: null,
+    onBreadcrumb: () => false,
+    onError: withoutFreeText,
+  });
   follow(
     store,
     (state) => selectUser(state)?.id,

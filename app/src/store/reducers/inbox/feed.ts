@@ -17,6 +17,8 @@ export const CACHED_ALERTS = 4 * PAGE_SIZE;
 /** Stands for every site where a site id is expected. No id looks like it. */
 export const ALL_SITES = '*';
 
+const ISO_MINUTE = 'YYYY-MM-DDThh:mm'.length;
+
 const storedSchema = z.object({
   /** When the list was last known to be right. Null until it has been fetched once. */
   asOf: timeSchema.nullable(),
@@ -116,7 +118,10 @@ const feedSlice = createSlice({
       );
     },
     inboxConfirmed(state, { payload: asOf }: PayloadAction<string>) {
-      state.asOf = asOf;
+      // Shown to the minute, and every change rewrites the stored row.
+      if (state.asOf?.slice(0, ISO_MINUTE) !== asOf.slice(0, ISO_MINUTE)) {
+        state.asOf = asOf;
+      }
     },
     /** Replaces the alerts named in `stale`, and keeps any that were pushed meanwhile. */
     inboxFetched(
