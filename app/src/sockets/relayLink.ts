@@ -99,7 +99,11 @@ export function createRelayLink(deps: Base & { session: Session }): RelayLink {
           // Out of the dispatch that unlocked, since fetching a token may dispatch too.
           await Promise.resolve();
           const token = await session.token();
-          return { token, url: selectRelayUrl(store.getState()) };
+          const url = selectRelayUrl(store.getState());
+          if (!url) {
+            throw new Error('Signed out while fetching a token');
+          }
+          return { token, url };
         },
       });
     } else if (!unlocked && connection) {

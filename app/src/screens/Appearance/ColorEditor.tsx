@@ -3,8 +3,8 @@ import type { CustomColors } from '@/assets/theme';
 import { ActionButton, Card, SectionTitle } from '@/components/atoms';
 import { LabelledField } from '@/components/molecules';
 import { ThemeReset } from '@/components/organisms';
+import DiscardGuard from '@/components/organisms/DiscardGuard';
 import { useColorDraft } from '@/hooks/theme/useColorDraft';
-import DiscardGuard from '@/screens/SiteForm/DiscardGuard';
 
 import { ROLE_NAMES } from './colorRoles';
 import ContrastWarning from './ContrastWarning';

@@ -1,4 +1,9 @@
-import type { Command, Outcome, Verdict } from '@remote-alarm/protocol';
+import type {
+  Command,
+  FailureCode,
+  Outcome,
+  Verdict,
+} from '@remote-alarm/protocol';
 import type { Base } from '@/runtime/parts';
 import type { Session } from '@/services/session/types';
 import type { RelayLink } from '@/sockets/types';
@@ -7,12 +12,12 @@ import type { Commands } from './types';
 import {
   COMMAND_START_MS,
   COMMAND_TIMEOUT_MS,
+  FAILURE_STATUS,
   refusal,
   TIMED_OUT,
   toIso,
 } from '@remote-alarm/protocol';
 import { hashKey } from '@tanstack/react-query';
-import { isAxiosError } from 'axios';
 import { v4 as uuid } from 'uuid';
 
 import { failureOf } from '@/data/failures';
@@ -48,12 +53,10 @@ function subjectOf({ kind, payload }: Command) {
 }
 
 /** Only the relay's own "no" proves that a command did not start. A lost reply proves nothing. */
-function definiteRefusal(error: unknown) {
-  const status = (isAxiosError(error) && error.response?.status) || 0;
-  const failure = failureOf(error);
-  return status >= 400 && status < 500 && failure.error !== 'unreachable'
-    ? refusal('notAllowed', failure.message)
-    : undefined;
+function definiteRefusal(thrown: unknown) {
+  const { error, message } = failureOf(thrown);
+  const status: number | undefined = FAILURE_STATUS[error as FailureCode];
+  return status && status < 500 ? refusal('notAllowed', message) : undefined;
 }
 
 export function createCommands({

@@ -6,7 +6,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 type Root = { sites: SitesState };
 
 const NAME_ORDER = new Intl.Collator(undefined, { numeric: true });
-const NOTHING = {};
+const NOTHING: Record<string, never> = {};
 const inAlarm = (site: Site) => site.state === 'alarm';
 
 /** Sites in alarm first, then by name. */

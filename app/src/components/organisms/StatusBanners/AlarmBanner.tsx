@@ -1,0 +1,71 @@
+import type { Site } from '@remote-alarm/protocol';
+
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Siren from 'lucide-react-native/icons/siren';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/assets/theme';
+import { AppText, Glyph, Tappable } from '@/components/atoms';
+import { useRelayNow } from '@/hooks/connection/useRelayNow';
+import { useSiteControls } from '@/hooks/sites/useSiteControls';
+import { usePalette } from '@/hooks/theme';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { whenText } from '@/utils/time';
+
+type Props = { first: Site; others: Site[] };
+
+/** One banner however many sites are in alarm, so that it never crowds out the screen. */
+export default function AlarmBanner({ first, others }: Props) {
+  const palette = usePalette();
+  const navigation = useAppNavigation();
+  const now = useRelayNow(60_000);
+  const { asOf } = useSiteControls(first.id);
+  const more = others.length > 0 ? ` and ${others.length} more` : '';
+  const title = `Alarm at ${first.name}${more}`;
+  const age = asOf && `Last known, as of ${whenText(asOf, now)}`;
+
+  return (
+    <Tappable
+      aria-live="assertive"
+      label={age ? `${title}. ${age}` : title}
+      onPress={() =>
+        navigation.navigate('Site', { screen: 'Overview', siteId: first.id })
+      }
+      style={[styles.banner, { backgroundColor: palette.alarmFill }]}
+    >
+      <Glyph color="onAlarm" icon={Siren} />
+      <View style={styles.words}>
+        <AppText
+          color="onAlarm"
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={2}
+          variant="cardTitle"
+        >
+          {title}
+        </AppText>
+        {age ? (
+          <AppText
+            color="onAlarm"
+            maxFontSizeMultiplier={1.4}
+            variant="caption"
+          >
+            {age}
+          </AppText>
+        ) : null}
+      </View>
+      <Glyph color="onAlarm" icon={ChevronRight} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    borderRadius: RADIUS.feedRow,
+    flexDirection: 'row',
+    gap: SPACE.icon,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.icon,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import type { Site } from '@remote-alarm/protocol';
+import type { SiteControls } from '@/hooks/sites/useSiteControls';
+
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unplug from 'lucide-react-native/icons/unplug';
+
+import { InlineNotice } from '@/components/molecules';
+import { PANEL_NOT_REACHABLE } from '@/hooks/sites/useSiteControls';
+import { useAppSelector } from '@/store/hooks';
+import { selectZones } from '@/store/reducers/sites';
+import { areaNames, countOf, faultsOf } from '@/utils/alarmWords';
+
+type Props = {
+  controls: SiteControls;
+  onReset: (areaIds: number[]) => void;
+  site: Site;
+};
+
+const MOST_LISTED = 8;
+
+function listed(lines: string[]) {
+  const more = lines.length - MOST_LISTED;
+  return [
+    ...lines.slice(0, MOST_LISTED),
+    ...(more > 0 ? [`and ${more} more`] : []),
+  ].join('\n');
+}
+
+/** What the state alone does not say. These sit below the buttons, so they never move them. */
+export default function SiteNotices({ controls, onReset, site }: Props) {
+  const omitted = useAppSelector((state) =>
+    listed(
+      selectZones(state, site.id)
+        .filter((zone) => zone.state === 'omitted')
+        .map(({ name, number }) => `Zone ${number}: ${name}`),
+    ),
+  );
+  const faults = faultsOf(site);
+  const toReset = site.areas
+    .filter(({ alarm, needsReset }) => needsReset && !alarm)
+    .map(({ id }) => id);
+  const { reset: resetsRemotely } = site.capabilities;
+  const tone = controls.blocked ? 'offline' : 'fault';
+
+  return (
+    <>
+      {controls.blocked === PANEL_NOT_REACHABLE && (
+        <InlineNotice
+          icon={Unplug}
+          message="Nothing can be sent until it is back. Check the power and the internet connection at the site."
+          title={PANEL_NOT_REACHABLE}
+          tone="offline"
+        />
+      )}
+      {toReset.length > 0 && (
+        <InlineNotice
+          action={
+            resetsRemotely && !controls.blocked
+              ? { label: 'Reset', onPress: () => onReset(toReset) }
+              : undefined
+          }
+          icon={RotateCcw}
+          message={`There was an alarm in ${areaNames(site, toReset)}.${resetsRemotely ? '' : ' Reset it at the panel.'}`}
+          title="Reset needed"
+          tone={tone}
+        />
+      )}
+      {faults.length > 0 && (
+        <InlineNotice
+          icon={TriangleAlert}
+          message={listed(faults)}
+          title={countOf(faults.length, 'fault')}
+          tone={tone}
+        />
+      )}
+      {omitted !== '' && (
+        <InlineNotice
+          icon={EyeOff}
+          message={omitted}
+          title="Omitted until the next unset"
+          tone={tone}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Site } from '@remote-alarm/protocol';
+
+import { isArmed } from '@remote-alarm/protocol';
+
+import { areaName, areaNames, runningPhase } from '@/utils/alarmWords';
+
+const PHASE_ADVICE = { entry: 'Unset now', exit: 'Leave now' } as const;
+
+function alarmDetail(site: Site) {
+  const causes = site.areas
+    .filter(({ alarm }) => alarm)
+    .map((area) =>
+      [areaName(site, area), area.alarmCause].filter(Boolean).join(': '),
+    );
+  return causes.join('\n');
+}
+
+function partSetDetail(site: Site) {
+  const unarmed = site.areas.filter((area) => !isArmed(area));
+  return unarmed.length > 0
+    ? `Not protected: ${areaNames(
+        site,
+        unarmed.map(({ id }) => id),
+      )}`
+    : 'Some zones are left out';
+}
+
+/** What a live state means, in a line. */
+export function heroDetail(site: Site, secondsLeft: number | undefined) {
+  const running = runningPhase(site.areas);
+  if (running && site.state !== 'alarm') {
+    if (secondsLeft === 0) {
+      return 'Waiting for the panel';
+    }
+    const advice = PHASE_ADVICE[running.phase];
+    return secondsLeft ? `${advice}. ${secondsLeft} s left` : advice;
+  }
+  switch (site.state) {
+    case 'alarm':
+      return alarmDetail(site);
+    case 'fault':
+      return 'Not set, and needs attention';
+    case 'partSet':
+      return partSetDetail(site);
+    case 'set':
+      return site.areas.length > 1 ? 'Every area is set' : 'Fully set';
+    case 'unknown':
+      return 'The panel reports a state that this app does not know';
+    case 'unset':
+      return site.areas.length > 1 ? 'No area is set' : 'Not protected';
+  }
+}

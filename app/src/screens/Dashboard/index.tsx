@@ -1,0 +1,78 @@
+import type { Site } from '@remote-alarm/protocol';
+
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { Entrance, IconButton } from '@/components/atoms';
+import { ScreenFrame } from '@/components/templates';
+import { useArming } from '@/hooks/arming/useArming';
+import { usePendingArming } from '@/hooks/arming/usePendingArming';
+import { useSiteControls } from '@/hooks/sites/useSiteControls';
+import { useSiteDetail } from '@/hooks/sites/useSiteDetail';
+import { useSiteId } from '@/navigation/siteScope';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectSite } from '@/store/reducers/sites';
+
+import AreaTiles from './AreaTiles';
+import ArmButtons from './ArmButtons';
+import { help } from './help';
+import ArmingPrompt from './prompts';
+import SiteLinks from './SiteLinks';
+import SiteNotices from './SiteNotices';
+import StatusHero from './StatusHero';
+
+function Dashboard({ site }: { site: Site }) {
+  const navigation = useAppNavigation();
+  const siteId = site.id;
+  const { refresh } = useSiteDetail(siteId);
+  const controls = useSiteControls(siteId);
+  const pending = usePendingArming(siteId);
+  const arming = useArming(site);
+  const live = controls.blocked === undefined;
+
+  return (
+    <ScreenFrame
+      actions={
+        <IconButton
+          color="muted"
+          icon={Pencil}
+          label="Edit site"
+          onPress={() => navigation.navigate('SiteForm', { siteId })}
+        />
+      }
+      help={help}
+      onBack={navigation.goBack}
+      onRefresh={refresh}
+      title={site.name}
+    >
+      <Entrance>
+        <StatusHero controls={controls} pending={pending.at(-1)} site={site} />
+      </Entrance>
+      <ArmButtons
+        arming={arming}
+        disabled={!live}
+        pending={pending}
+        site={site}
+      />
+      <SiteNotices
+        controls={controls}
+        onReset={(areaIds) => arming.withCode({ areaIds, kind: 'reset' })}
+        site={site}
+      />
+      <AreaTiles
+        live={live}
+        onOpen={(areaId) => arming.ask({ areaId, type: 'area' })}
+        pending={pending}
+        site={site}
+      />
+      <SiteLinks site={site} />
+      <ArmingPrompt arming={arming} blocked={controls.blocked} site={site} />
+    </ScreenFrame>
+  );
+}
+
+export default function DashboardScreen() {
+  const siteId = useSiteId();
+  const site = useAppSelector((state) => selectSite(state, siteId));
+  return site ? <Dashboard site={site} /> : null;
+}

@@ -1,0 +1,64 @@
+import type { PromptProps } from './types';
+
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { ActionButton } from '@/components/atoms';
+import { Dialog } from '@/components/organisms';
+import { areaLook, areaName, lastKnown, STATE_LOOKS } from '@/utils/alarmWords';
+
+import LevelButtons from './LevelButtons';
+
+type Props = PromptProps & { areaId: number };
+
+export default function AreaPrompt({ areaId, ...props }: Props) {
+  const { arming, blocked, site } = props;
+  const area = site.areas.find(({ id }) => id === areaId);
+  if (!area) {
+    return null;
+  }
+  const name = areaName(site, area);
+  const look = blocked ? lastKnown(areaLook(area)) : areaLook(area);
+  const areaIds = [areaId];
+  const disabled = blocked !== undefined;
+
+  return (
+    <Dialog
+      actions={
+        <ActionButton label="Cancel" onPress={arming.dismiss} variant="quiet" />
+      }
+      icon={look.icon}
+      message={blocked ?? `For this area of ${site.name} alone.`}
+      onClose={arming.dismiss}
+      title={`${name}: ${look.label}`}
+      tone={look.tone}
+    >
+      <ActionButton
+        disabled={disabled}
+        icon={STATE_LOOKS.unset.icon}
+        label="Unset"
+        onPress={() => arming.withCode({ areaIds, kind: 'unset' })}
+        spokenLabel={`Unset ${name}`}
+        variant={area.alarm ? 'danger' : 'secondary'}
+      />
+      <ActionButton
+        disabled={disabled}
+        icon={STATE_LOOKS.set.icon}
+        label="Full set"
+        onPress={() => arming.set({ kind: 'set', payload: { areaIds } })}
+        spokenLabel={`Full set ${name}`}
+        variant="secondary"
+      />
+      <LevelButtons {...props} areaIds={areaIds} />
+      {area.needsReset && !area.alarm && site.capabilities.reset && (
+        <ActionButton
+          disabled={disabled}
+          icon={RotateCcw}
+          label="Reset"
+          onPress={() => arming.withCode({ areaIds, kind: 'reset' })}
+          spokenLabel={`Reset ${name}`}
+          variant="secondary"
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,162 @@
+import type { Site } from '@remote-alarm/protocol';
+import type { RouteScreenProps } from '@/navigation/routes';
+
+import Car from 'lucide-react-native/icons/car';
+import House from 'lucide-react-native/icons/house';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/assets/theme';
+import { ActionButton, Card } from '@/components/atoms';
+import { ChoiceGroup, FormField, InlineNotice } from '@/components/molecules';
+import { ScreenFrame } from '@/components/templates';
+import { useReachability } from '@/hooks/connection/useReachability';
+import { useSavedUserCode } from '@/hooks/sites/useSavedUserCode';
+import { useSiteForm } from '@/hooks/sites/useSiteForm';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppSelector } from '@/store/hooks';
+import { selectSite } from '@/store/reducers/sites';
+
+import DeleteSite from './DeleteSite';
+import DiscardGuard from './DiscardGuard';
+import { help } from './help';
+
+const KINDS = [
+  { icon: House, label: 'Premises', value: 'premises' },
+  { icon: Car, label: 'Vehicle', value: 'vehicle' },
+] as const;
+const CODE_FIELD = {
+  autoComplete: 'off',
+  inputMode: 'numeric',
+  secret: true,
+} as const;
+
+function SiteForm({ site }: { site?: Site }) {
+  const navigation = useAppNavigation();
+  const offline = useReachability() !== 'live';
+  const userCode = useSavedUserCode(site?.id);
+  const { changed, control, failure, focus, saved, saving, submit } =
+    useSiteForm(site);
+
+  useEffect(() => {
+    if (saved) {
+      navigation.goBack();
+    }
+  }, [navigation, saved]);
+
+  const thenFocus = (next: Parameters<typeof focus>[0]) =>
+    ({
+      enterKeyHint: 'next',
+      onSubmitEditing: () => focus(next),
+      submitBehavior: 'submit',
+    }) as const;
+
+  return (
+    <ScreenFrame
+      footer={
+        <>
+          {failure !== undefined && (
+            <InlineNotice
+              icon={TriangleAlert}
+              message={failure}
+              title="Not saved"
+              tone="alarm"
+            />
+          )}
+          <ActionButton
+            busy={saving}
+            disabled={offline}
+            label="Save"
+            onPress={submit}
+          />
+        </>
+      }
+      help={help}
+      onBack={navigation.goBack}
+      title={site ? 'Edit site' : 'Add site'}
+    >
+      <Card style={styles.fields}>
+        <FormField
+          {...thenFocus(site ? 'accessCode' : 'panelId')}
+          autoCapitalize="words"
+          control={control}
+          label="Name"
+          name="name"
+          placeholder="Home"
+        />
+        <FormField
+          {...thenFocus('accessCode')}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          control={control}
+          editable={!site}
+          hint={
+            site
+              ? 'For another panel, add another site'
+              : '6 to 20 letters and digits'
+          }
+          label="Panel ID"
+          name="panelId"
+        />
+        <FormField
+          {...CODE_FIELD}
+          {...thenFocus('userCode')}
+          control={control}
+          hint={site ? 'Leave empty to keep it' : '4 to 8 digits'}
+          label="Remote access code"
+          name="accessCode"
+        />
+        <FormField
+          {...CODE_FIELD}
+          control={control}
+          enterKeyHint="done"
+          hint={
+            userCode.held
+              ? 'A code is saved. Leave empty to keep it'
+              : '4 to 6 digits. Leave empty to be asked when you unset'
+          }
+          label="User code"
+          name="userCode"
+        />
+        {userCode.held && (
+          <ActionButton
+            compact
+            label="Forget the saved user code"
+            onPress={userCode.forget}
+            variant="secondary"
+          />
+        )}
+      </Card>
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field: { onChange, value } }) => (
+          <ChoiceGroup
+            label="Type"
+            onChange={onChange}
+            options={KINDS}
+            value={value}
+          />
+        )}
+      />
+      {site && <DeleteSite disabled={offline} site={site} />}
+      <DiscardGuard active={changed && !saved} />
+    </ScreenFrame>
+  );
+}
+
+export default function SiteFormScreen({
+  route,
+}: RouteScreenProps<'SiteForm'>) {
+  const siteId = route.params?.siteId;
+  const site = useAppSelector((state) =>
+    siteId ? selectSite(state, siteId) : undefined,
+  );
+  // A site that has gone takes its form with it; the site's tabs close this screen.
+  return siteId && !site ? null : <SiteForm site={site} />;
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.gutter } });

@@ -1,0 +1,5 @@
+import SiteList from './SiteList';
+
+export default function SitesScreen() {
+  return <SiteList />;
+}
