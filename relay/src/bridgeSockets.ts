@@ -3,18 +3,13 @@ import type { Namespace, Socket } from 'socket.io';
 import type { Context } from './context';
 import type { Links } from './links/links';
 
-import {
-  BRIDGE_PROTOCOL,
-  bridgeAuthSchema,
-  reportSchema,
-} from '@remote-alarm/protocol';
+import { BRIDGE_PROTOCOL, bridgeAuthSchema } from '@remote-alarm/protocol';
 
 import { closeKeypad, countKeypadCode, showDisplay } from './keypad/fromBridge';
 import { Link } from './links/link';
 import { selectPanelSecrets } from './panels/queries';
 import {
   logFault,
-  parseOrFail,
   RelayFailure,
   socketRefusal,
   toFailure,
@@ -88,7 +83,7 @@ export function serveBridges(
 
   async function receipt(link: Link, message: unknown): Promise<Receipt> {
     try {
-      await link.report(parseOrFail(reportSchema, message));
+      await link.report(message);
       return { stored: true };
     } catch (error) {
       return { ...toFailure(error, log), stored: false };

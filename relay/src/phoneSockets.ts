@@ -80,9 +80,13 @@ export function servePhones(
     const [message] = args;
     const reply = replyOf(args);
     if (event === 'keypad:key' && !phone.alertsOnly) {
-      await (phone.keys ??= new KeySender(context, phone.signInId)).press(
-        message,
-      );
+      const keys = (phone.keys ??= new KeySender(context, phone.signInId));
+      const allowed = keys.allowance.take(clock.monotonic());
+      // A flood of keys first ends its keypad session and then, if it goes on, its socket.
+      if (!allowed && !phone.allowance.take(clock.monotonic())) {
+        socket.conn.close();
+      }
+      await keys.press(message, allowed);
     } else if (!phone.allowance.take(clock.monotonic())) {
       socket.conn.close();
     } else if (event === 'time') {

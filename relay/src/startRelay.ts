@@ -22,6 +22,7 @@ import { DEFAULT_LIMITS } from './limits';
 import { Links } from './links/links';
 import {
   buryDeadNodes,
+  buryNode,
   logOutages,
   RETURN_GRACE_MS,
 } from './links/reachability';
@@ -34,8 +35,9 @@ import { Chores } from './upkeep/chores';
 import { purgeOldRows } from './upkeep/retention';
 
 const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
+const HOUR_MS = 3600 * SECOND_MS;
+/** Hourly work first runs once the rush of reconnections is over. */
+const FIRST_UPKEEP_MS = 300 * SECOND_MS;
 
 export interface RelayOptions {
   /** A proxy in front ends TLS and sets X-Forwarded-For. */
@@ -131,6 +133,7 @@ async function assemble(
     phoneSockets.beginStopping();
     await Promise.all([stopListening(), chores.stop()]);
     await links.finishStopping();
+    await buryNode(context, cluster.nodeId);
   });
   chores.every(SECOND_MS, () => notices.catchUp());
   chores.every(SECOND_MS, (horizon) => timeOutCommands(context, horizon));
@@ -142,11 +145,11 @@ async function assemble(
     (horizon) => logOutages(context, horizon),
     RETURN_GRACE_MS,
   );
-  chores.every(HOUR_MS, () => phoneSockets.keepSignInsAlive());
+  chores.every(HOUR_MS, () => phoneSockets.keepSignInsAlive(), FIRST_UPKEEP_MS);
   chores.every(
     HOUR_MS,
     () => purgeOldRows(context, retentionDays, () => chores.stopped),
-    5 * MINUTE_MS,
+    FIRST_UPKEEP_MS,
   );
 
   const { port } = listener.address() as AddressInfo;

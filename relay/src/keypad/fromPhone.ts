@@ -11,7 +11,7 @@ import { selectSession } from './queries';
 
 /** Passes one socket's keys to their bridge, in order. Only a session's first key reads the store. */
 export class KeySender {
-  readonly #allowance: Allowance;
+  readonly allowance: Allowance;
   readonly #context: Context;
   #ended: string | undefined;
   #lastSeq = 0;
@@ -20,13 +20,12 @@ export class KeySender {
   readonly #turns = new Turns();
 
   constructor(context: Context, signInId: string) {
-    this.#allowance = new Allowance(context.limits.keysPerSecond);
+    this.allowance = new Allowance(context.limits.keysPerSecond);
     this.#context = context;
     this.#signInId = signInId;
   }
 
-  async press(message: unknown) {
-    const allowed = this.#allowance.take(this.#context.clock.monotonic());
+  async press(message: unknown, allowed: boolean) {
     const press = keyPressSchema.safeParse(message).data;
     // A malformed key is dropped; the next one then shows as a gap.
     if (!press || press.sessionId === this.#ended) {

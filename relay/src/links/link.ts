@@ -1,4 +1,3 @@
-import type { BridgeReport } from '@remote-alarm/protocol';
 import type { Socket } from 'socket.io';
 import type { Context } from '../context';
 import type { KeypadSource } from '../keypad/fromBridge';
@@ -6,13 +5,18 @@ import type { KeypadSession } from '../keypad/queries';
 import type { PanelChange } from '../panels/panelChange';
 import type { Lane } from '../store/store';
 
-import { PANEL_SILENCE_MS } from '@remote-alarm/protocol';
+import {
+  describeProblem,
+  PANEL_SILENCE_MS,
+  reportSchema,
+} from '@remote-alarm/protocol';
 
 import { commit } from '../delivery/commit';
 import { toBridge } from '../delivery/deliveries';
 import { changePanel } from '../panels/panelChange';
 import { selectPanelSecrets } from '../panels/queries';
 import { Allowance } from '../shared/allowance';
+import { RelayFailure } from '../shared/failures';
 import { Turns } from '../shared/turns';
 import { storeUnavailable } from '../store/store';
 import { saveHeartbeat } from './queries';
@@ -94,7 +98,19 @@ export class Link implements KeypadSource {
     }
   }
 
-  async report(report: BridgeReport) {
+  async report(message: unknown) {
+    const { data: report, error } = reportSchema.safeParse(message);
+    if (error) {
+      // The panel has changed in a way that cannot be read, so the stored state is not live.
+      if (
+        error.issues.some(
+          ({ path }) => path[0] === 'changes' || path[0] === 'snapshot',
+        )
+      ) {
+        await this.panelGone();
+      }
+      throw new RelayFailure('badRequest', describeProblem(error));
+    }
     if (report.snapshot) {
       this.heard();
     }
@@ -163,6 +179,10 @@ export class Link implements KeypadSource {
     } catch (error) {
       if (hasState && this.online) {
         unrecorded.add(this.panelId);
+      }
+      // A fault that is not the store's would recur, and must cost this panel alone.
+      if (!(error instanceof RelayFailure)) {
+        this.hangUp();
       }
       throw error;
     }

@@ -29,7 +29,7 @@ export class Links {
   }
 
   async remove(link: Link) {
-    // A node that stops leaves its panels to be taken offline together, as after a crash.
+    // A node that stops takes all of its panels offline together.
     if (this.#stopping) {
       return;
     }

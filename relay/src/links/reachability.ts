@@ -68,34 +68,38 @@ export async function logOutages(context: Context, horizon: number) {
   return soon.find((panel) => !isDue(panel))?.outageDueAt ?? undefined;
 }
 
-/** Takes the panels of stopped nodes offline. At a start, that includes this relay's last run. */
+/** Takes a node's panels offline, and gives their bridges time to find another. */
+export async function buryNode(context: Context, nodeId: number) {
+  const { store } = context;
+  await inSlices(await selectPanelsOnNode(store, { nodeId }), ({ id }) =>
+    commit(context, 'ordinary', (tx) =>
+      changePanel(tx, id, async (change) => {
+        const { panel } = change;
+        if (panel.nodeId === nodeId) {
+          await dropLink(change);
+          panel.outageDueAt &&= Math.max(
+            panel.outageDueAt,
+            tx.now + RETURN_GRACE_MS,
+          );
+        }
+      }),
+    ),
+  );
+  await store.write('ordinary', (sql) => deleteNode(sql, { id: nodeId }));
+}
+
+/** At a start, the dead include this relay's last run if it crashed. */
 export async function buryDeadNodes(context: Context, cluster: Cluster) {
   const { store } = context;
   // Read in this order, a node that joins meanwhile is never taken for dead.
   const known = (await selectNodes(store, {})).map(({ id }) => id);
-  const live = await cluster.liveNodeIds();
+  const live = [cluster.nodeId, ...(await cluster.liveNodeIds())];
   if (!known.includes(cluster.nodeId)) {
     await store.write('urgent', (sql) =>
       insertNode(sql, { id: cluster.nodeId }),
     );
   }
-  for (const nodeId of known.filter(
-    (id) => id !== cluster.nodeId && !live.includes(id),
-  )) {
-    await inSlices(await selectPanelsOnNode(store, { nodeId }), ({ id }) =>
-      commit(context, 'ordinary', (tx) =>
-        changePanel(tx, id, async (change) => {
-          const { panel } = change;
-          if (panel.nodeId === nodeId) {
-            await dropLink(change);
-            panel.outageDueAt &&= Math.max(
-              panel.outageDueAt,
-              tx.now + RETURN_GRACE_MS,
-            );
-          }
-        }),
-      ),
-    );
-    await store.write('ordinary', (sql) => deleteNode(sql, { id: nodeId }));
+  for (const nodeId of known.filter((id) => !live.includes(id))) {
+    await buryNode(context, nodeId);
   }
 }

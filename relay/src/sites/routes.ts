@@ -14,6 +14,7 @@ import { commitWithNotice } from '../delivery/commit';
 import { idParams, NO_CONTENT } from '../http/api';
 import { changePanel } from '../panels/panelChange';
 import { toSite } from '../panels/siteView';
+import { purgeAlerts } from '../upkeep/retention';
 import { editOwnSite, ownSite } from './ownSite';
 import { addSite, proveAccess, removeSites } from './pairing';
 import { listSites, readSite } from './reading';
@@ -97,6 +98,8 @@ export function siteRoutes(api: Api, context: Context, judge: GuessJudge) {
     },
     async ({ params, sender }, reply) => {
       const { id, panelId } = await ownSite(context.store, sender, params.id);
+      // The inbox goes first, in batches, so that a long one holds up no command.
+      await purgeAlerts(context, { id, panelId }, Number.MAX_SAFE_INTEGER);
       await commitWithNotice(context, (tx) =>
         changePanel(tx, panelId, (change) =>
           removeSites(change, (site) => site.id === id),

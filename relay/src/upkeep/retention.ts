@@ -60,6 +60,13 @@ const purgeAlertBatch = (
     }),
   );
 
+export const purgeAlerts = (
+  writer: Writer,
+  site: { id: string; panelId: string },
+  cutoff: number,
+  stopped?: () => boolean,
+) => inBatches(() => purgeAlertBatch(writer, site, cutoff), stopped);
+
 async function* withOldRows(
   sql: Sql,
   selectAges: typeof selectSiteAges,
@@ -87,7 +94,7 @@ export async function purgeOldRows(
   const yesterday = clock.now() - DAY_MS;
 
   for await (const site of withOldRows(store, selectSiteAges, cutoff)) {
-    await inBatches(() => purgeAlertBatch(writer, site, cutoff), stopped);
+    await purgeAlerts(writer, site, cutoff, stopped);
   }
   for await (const { panelId } of withOldRows(store, selectPanelAges, cutoff)) {
     await purgeEvents(writer, panelId, cutoff, stopped);

@@ -1,0 +1,100 @@
+import { testWorld } from '@remote-alarm/testkit/vitest';
+import { expect, test } from 'vitest';
+
+import {
+  dialAsBridge,
+  event,
+  everyRow,
+  post,
+  scriptedHousehold,
+} from './support';
+
+test('mistakes are named', async () => {
+  const { admin } = await testWorld();
+  await admin.addUser('ann@example.com', 'a long password');
+  await admin.addPanel('HOME01', '1234');
+
+  for (const [attempt, cause] of [
+    [
+      () => admin.addUser(' ANN@example.com', 'a long password'),
+      'already a user ann@example.com',
+    ],
+    [() => admin.addUser('ann', 'a long password'), 'email address'],
+    [() => admin.setPassword('ann@example.com', 'short'), 'at least 8'],
+    [() => admin.signOutUser('bob@example.com'), 'no user bob@example.com'],
+    [() => admin.addPanel('home01', '1234'), 'already a panel HOME01'],
+    [() => admin.addPanel('12', '1234'), '6 to 20'],
+    [() => admin.setAccessCode('HOME01', '12'), '4 to 8 digits'],
+    [() => admin.removePanel('HOME02'), 'no panel HOME02'],
+  ]) {
+    await expect(attempt()).rejects.toThrow(cause);
+  }
+  expect(await admin.listUsers()).toMatchObject([
+    { email: 'ann@example.com', signIns: 0, sites: 0 },
+  ]);
+  expect(await admin.listPanels()).toEqual([
+    { id: 'HOME01', lastSeen: null, online: false, sites: 0 },
+  ]);
+});
+
+test.each([
+  ['signOutUser', 200],
+  ['setPassword', 401],
+  ['removeUser', 401],
+])('%s closes the sockets of a running relay', async (action, loginStatus) => {
+  const world = await testWorld();
+  const { phone, user } = await world.household();
+
+  await world.admin[action](user.email, 'another long one');
+
+  await expect.poll(() => phone.socket.connected).toBe(false);
+  expect(phone.received('session:ended')).toHaveLength(1);
+  expect((await post(world, '/auth/refresh', phone.tokens)).body.error).toBe(
+    'tokenRevoked',
+  );
+  expect((await post(world, '/auth/login', user)).status).toBe(loginStatus);
+});
+
+test('a new access code ends the old links', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household();
+
+  await world.admin.setAccessCode(panel.panelId, '13579');
+
+  await phone.awaitPush('site:removed', { siteId: site.id });
+  await expect(world.addSite(phone, panel)).rejects.toThrow('pairingFailed');
+  expect(
+    (await world.addSite(phone, { ...panel, accessCode: '13579' })).online,
+  ).toBe(true);
+});
+
+test('a new secret shuts out the bridge that has the old one', async () => {
+  const world = await testWorld();
+  const { bridge, panel, phone } = await scriptedHousehold(world);
+  phone.forgetPushes();
+
+  const secret = await world.admin.rotateSecret(panel.panelId);
+
+  await bridge.closed();
+  await phone.awaitPush('site:status', { online: false });
+  expect((await dialAsBridge(world.url, panel)).refusal.error).toBe(
+    'wrongCredentials',
+  );
+  expect(
+    (await dialAsBridge(world.url, { ...panel, secret })).refusal,
+  ).toBeUndefined();
+});
+
+test('removing a panel removes its sites, log, alerts and link', async () => {
+  const world = await testWorld();
+  const { bridge, panel, phone, site } = await scriptedHousehold(world);
+  await bridge.report({ events: [event(world, { text: 'Private matter' })] });
+
+  await world.admin.removePanel(panel.panelId);
+
+  await phone.awaitPush('site:removed', { siteId: site.id });
+  await bridge.closed();
+  expect(JSON.stringify(await everyRow(world))).not.toMatch(
+    new RegExp(`Private matter|${panel.panelId}`),
+  );
+});

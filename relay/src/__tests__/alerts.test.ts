@@ -1,0 +1,173 @@
+import {
+  EVENT_TYPES,
+  notificationSchema,
+  pageOf,
+} from '@remote-alarm/protocol';
+import { testWorld } from '@remote-alarm/testkit/vitest';
+import { expect, test } from 'vitest';
+
+import {
+  addKeyholder,
+  dial,
+  drained,
+  event,
+  items,
+  scriptedHousehold,
+} from './support';
+
+async function reporting() {
+  const world = await testWorld();
+  const household = await scriptedHousehold(world);
+  const raise = (...types) =>
+    household.bridge.report({
+      events: types.map((type) => event(world, { type })),
+    });
+  const unread = async () =>
+    (await household.phone.site(household.site.id)).unreadCount;
+  const markRead = (body) =>
+    household.phone.call('POST', '/notifications/read', body);
+  return { ...household, markRead, raise, unread, world };
+}
+
+test('an alarm names its site, area and zone, and opens its event', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household();
+  await phone.command(site.id, 'set');
+
+  panel.standIn.setZone(4, 'active');
+
+  const alert = await phone.awaitPush('notification:new', {
+    severity: 'alarm',
+  });
+  expect(alert.title).toMatch(/^Home: .*House.*Landing/);
+  expect(
+    (await phone.call('GET', `/sites/${site.id}/events/${alert.eventId}`)).body,
+  ).toMatchObject({ type: 'alarm', zoneNumber: 4 });
+  expect(
+    pageOf(notificationSchema).parse(
+      (await phone.call('GET', '/notifications')).body,
+    ).items[0],
+  ).toEqual(alert);
+  await phone.awaitPush('site:status', { state: 'alarm', unreadCount: 2 });
+});
+
+test('by default everything but zones and outputs alerts, each with its severity', async () => {
+  const { phone, raise } = await reporting();
+
+  await raise(...EVENT_TYPES);
+
+  const inbox = await items(phone, '/notifications');
+  expect(
+    Object.fromEntries(
+      inbox.map(({ eventType, severity }) => [eventType, severity]),
+    ),
+  ).toEqual({
+    alarm: 'alarm',
+    fault: 'warning',
+    fog: 'info',
+    power: 'warning',
+    set: 'info',
+    tamper: 'alarm',
+    unset: 'info',
+  });
+  expect(inbox.map(({ seq }) => seq)).toEqual([7, 6, 5, 4, 3, 2, 1]);
+});
+
+test("muting is one user's choice, and never removes an event from the log", async () => {
+  const { panel, phone, raise, site, world } = await reporting();
+  const second = await addKeyholder(world, panel);
+  const path = `/sites/${site.id}/alert-prefs`;
+  await phone.call('PUT', path, {
+    prefs: [{ enabled: false, eventType: 'set' }],
+  });
+  const saved = await phone.call('PUT', path, {
+    prefs: [{ enabled: true, eventType: 'zone' }],
+  });
+
+  await raise('set', 'zone');
+
+  expect(await phone.call('GET', path)).toEqual(saved);
+  expect(await items(phone, '/notifications')).toMatchObject([
+    { eventType: 'zone' },
+    { eventType: 'tamper' },
+  ]);
+  expect(await items(second.phone, '/notifications')).toMatchObject([
+    { eventType: 'set' },
+  ]);
+  expect(await items(phone, `/sites/${site.id}/events?type=set`)).toHaveLength(
+    1,
+  );
+});
+
+test('the unread count stays true however often alerts are marked, and is pushed', async () => {
+  const { markRead, phone, raise, unread } = await reporting();
+  await raise('set', 'unset', 'alarm');
+  const [alarm, unset] = await items(phone, '/notifications');
+  await drained(phone);
+  phone.forgetPushes();
+
+  await Promise.all([
+    markRead({ ids: [alarm.id, alarm.id, 'nonsense'] }),
+    markRead({ ids: [alarm.id] }),
+  ]);
+  expect(await unread()).toBe(2);
+  await phone.awaitPush('site:status', { unreadCount: 2 });
+
+  await markRead({ all: true });
+  await raise('power');
+  await markRead({ ids: [unset.id] });
+  expect(await unread()).toBe(1);
+  expect(
+    (await items(phone, '/notifications')).map(({ read }) => read),
+  ).toEqual([false, true, true, true]);
+});
+
+test("one site's alerts can be listed and marked without touching another's", async () => {
+  const { markRead, phone, raise, unread, world } = await reporting();
+  const van = await world.addPanel();
+  const { id: siteId } = await world.addSite(phone, van, { name: 'Van' });
+  await raise('alarm');
+  van.standIn.wall({ action: 'set' });
+  await phone.awaitPush('notification:new', { siteId });
+
+  await markRead({ all: true, siteId });
+
+  expect(await items(phone, `/notifications?siteId=${siteId}`)).toMatchObject([
+    { read: true, seq: 2 },
+  ]);
+  expect(await unread()).toBe(1);
+});
+
+test('chatter does not bury an unread alarm', async () => {
+  const { markRead, phone, raise } = await reporting();
+  await raise('alarm', 'alarm', ...Array.from({ length: 60 }, () => 'power'));
+  const [, first] = await items(phone, '/notifications?unreadAlarms=true');
+  await markRead({ ids: [first.id] });
+
+  expect(await items(phone, '/notifications?unreadAlarms=true')).toMatchObject([
+    { seq: 2 },
+  ]);
+  const missed = await phone.socket.emitWithAck('notifications:missed', 0);
+  expect(missed).toHaveLength(50);
+  expect([missed[0].seq, missed.at(-1).seq]).toEqual([62, 2]);
+  expect(
+    await phone.socket.emitWithAck('notifications:missed', 61),
+  ).toMatchObject([{ seq: 62 }]);
+});
+
+test('an alerts token receives alerts and nothing else', async () => {
+  const { phone, raise, site, world } = await reporting();
+  const { alertsToken } = (await phone.call('POST', '/auth/alerts-token')).body;
+  const alerts = await dial(world.url, { token: alertsToken });
+  let pulse;
+  alerts.socket.emit('pulse', (answer) => (pulse = answer));
+
+  await phone.command(site.id, 'partSet', { level: 'C' });
+  await raise('alarm');
+
+  expect(
+    await alerts.socket.emitWithAck('notifications:missed', 0),
+  ).toHaveLength(1);
+  expect(alerts.messages.map(({ name }) => name)).toEqual(['notification:new']);
+  expect(pulse).toBeUndefined();
+});

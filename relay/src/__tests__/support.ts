@@ -1,0 +1,182 @@
+import { randomUUID } from 'node:crypto';
+import {
+  BRIDGE_NAMESPACE,
+  BRIDGE_PROTOCOL,
+  toIso,
+} from '@remote-alarm/protocol';
+import { request, until } from '@remote-alarm/testkit';
+import { io } from 'socket.io-client';
+import { expect, onTestFinished } from 'vitest';
+
+import { openStore } from '../store/openStore';
+
+export const MINUTE = 60_000;
+
+export const area = (facts = {}) => ({
+  alarm: false,
+  arm: 'unset',
+  faults: [],
+  id: 1,
+  name: 'House',
+  needsReset: false,
+  ...facts,
+});
+
+export const zone = (facts = {}) => ({
+  areaIds: [1],
+  lastActivity: null,
+  name: 'Hall',
+  number: 1,
+  omittable: true,
+  state: 'closed',
+  type: 'interior',
+  ...facts,
+});
+
+export const snapshot = (facts = {}) => ({
+  areas: [area()],
+  capabilities: {
+    fog: false,
+    keypad: { columns: 16, keys: ['1', '2', 'yes'], lines: 2, repeatMs: 200 },
+    omit: false,
+    outputs: false,
+    partSetLevels: ['A'],
+    reset: true,
+  },
+  fogUnits: [],
+  outputs: [],
+  zones: [zone()],
+  ...facts,
+});
+
+export const event = (world, facts = {}) => ({
+  at: toIso(world.clock.now()),
+  id: randomUUID(),
+  text: 'Something happened',
+  type: 'alarm',
+  ...facts,
+});
+
+export const FACE = {
+  lamps: { fault: false, ready: true, set: false },
+  lines: ['Home', 'Unset'],
+  seq: 0,
+};
+
+/** A bare socket that never reconnects. `refusal` is the relay's Failure, if it was turned away. */
+export async function dial(url, auth, options = {}) {
+  const socket = io(url, {
+    auth,
+    forceNew: true,
+    reconnection: false,
+    transports: ['websocket'],
+    ...options,
+  });
+  onTestFinished(() => void socket.close());
+  const messages = [];
+  socket.onAny((name, payload) => messages.push({ name, payload }));
+  const refusal = await new Promise((resolve) => {
+    socket.on('connect', () => resolve(undefined));
+    socket.on('connect_error', (error) => resolve(error.data ?? error));
+  });
+  const received = (name) =>
+    messages.filter((each) => each.name === name).map(({ payload }) => payload);
+  return {
+    closed: () => until(() => !socket.connected),
+    messages,
+    received,
+    refusal,
+    socket,
+  };
+}
+
+/** Speaks the bridge's side by hand, to say what a real bridge never would. */
+export async function dialAsBridge(url, { panelId, secret }, auth = {}) {
+  const line = await dial(url + BRIDGE_NAMESPACE, {
+    panelId,
+    protocol: BRIDGE_PROTOCOL,
+    secret,
+    ...auth,
+  });
+  const report = (body) => line.socket.emitWithAck('report', body);
+  let answered = 0;
+  return {
+    ...line,
+    /** Gives the next command a verdict, and returns that command. */
+    async answer(verdict, rest = {}) {
+      const order = await until(() => line.received('command')[answered]);
+      answered += 1;
+      await report({ ...rest, verdicts: [{ ...verdict, ref: order.ref }] });
+      return order;
+    },
+    report,
+  };
+}
+
+/** A household whose panel is online through a scripted bridge. */
+export async function scriptedHousehold(world, status = snapshot()) {
+  const household = await world.household({ started: false });
+  const bridge = await dialAsBridge(household.panel.link.url, household.panel);
+  await bridge.report({ snapshot: status });
+  await household.phone.awaitPush('site:status', { online: true });
+  return { ...household, bridge };
+}
+
+export async function addKeyholder(world, panel, link = undefined) {
+  const user = await world.addUser();
+  const phone = await world.signIn(user, link);
+  return {
+    phone,
+    site: await world.addSite(phone, panel, { name: 'Shared' }),
+    user,
+  };
+}
+
+export const post = (world, path, body, token = undefined) =>
+  request(world.url + path, 'POST', body, token);
+
+export const items = async (phone, path) =>
+  (await phone.call('GET', path)).body.items;
+
+export const failure = (status, error, message = /\w/) => ({
+  body: { error, message: expect.stringMatching(message) },
+  status,
+});
+
+/** Everything that the relay sent to this socket before the call has arrived after it. */
+export const drained = ({ socket }) => socket.emitWithAck('time');
+
+export function press(world, { socket }, sessionId, seq, key, lateBy = -2000) {
+  socket.emit('keypad:key', {
+    key,
+    notAfter: toIso(world.clock.now() - lateBy),
+    seq,
+    sessionId,
+  });
+}
+
+export const TABLES = [
+  'meta',
+  'users',
+  'signIns',
+  'tokens',
+  'guesses',
+  'panels',
+  'items',
+  'sites',
+  'events',
+  'notifications',
+  'commands',
+  'lockOuts',
+  'nodes',
+  'notices',
+];
+
+export async function everyRow(world) {
+  const store = await openStore(world.store);
+  const tables = await Promise.all(
+    TABLES.map((table) => store.run(`select * from "${table}"`, [])),
+  );
+  await store.close();
+  return tables.flat();
+}
