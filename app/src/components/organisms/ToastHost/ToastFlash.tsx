@@ -1,5 +1,6 @@
 import type { Toast } from '@/services/toast';
 
+import { systemClock } from '@remote-alarm/protocol';
 import { useCallback, useEffect, useRef } from 'react';
 import FlashMessage from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -23,16 +24,20 @@ export default function ToastFlash({ toast }: Props) {
 
   useEffect(() => {
     flash.current?.showMessage({
-      duration: readingTimeMs(toast),
       message: toast.title,
       // A slide that was under way still ends after this toast has been replaced.
       onHide: () => flash.current && toastStage.clear(),
     });
+    // The library's own timer can outlive its component.
+    return systemClock.after(readingTimeMs(toast), () =>
+      flash.current?.hideMessage(),
+    );
   }, [toast]);
 
   return (
     <FlashMessage
       animated={!still}
+      autoHide={false}
       canRegisterAsDefault={false}
       MessageComponent={card}
       position="top"
