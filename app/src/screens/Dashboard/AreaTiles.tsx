@@ -43,7 +43,9 @@ function AreaTile({
   return (
     <Card
       accessible
-      {...(opens ? { label, onPress: () => onOpen(area.id) } : { label })}
+      {...(opens
+        ? { label, onPress: () => onOpen(area.id) }
+        : { 'aria-label': label })}
       style={[
         styles.tile,
         live && area.alarm && { borderColor: palette.alarm },
@@ -57,7 +59,7 @@ function AreaTile({
         {opens && !waiting && <Glyph color="muted" icon={ChevronRight} />}
       </View>
       <StateTag {...look} tone={live ? look.tone : 'offline'} />
-      {faults && (
+      {faults && area.state !== 'fault' && (
         <AppText color={live ? 'fault' : 'offline'} variant="caption">
           {faults}
         </AppText>
@@ -71,9 +73,12 @@ export default function AreaTiles(props: Props) {
   if (areas.length === 0) {
     return null;
   }
+  const title = areas.length > 1 ? 'Areas' : 'Area';
   return (
     <View style={styles.section}>
-      <SectionTitle>{areas.length > 1 ? 'Areas' : 'Area'}</SectionTitle>
+      <SectionTitle>
+        {props.live ? title : `${title}, as last known`}
+      </SectionTitle>
       <View style={styles.grid}>
         {areas.map((area) => (
           <AreaTile {...props} area={area} key={area.id} />

@@ -1,4 +1,4 @@
-import type { Site } from '@remote-alarm/protocol';
+import type { Site, Zone } from '@remote-alarm/protocol';
 import type { SiteControls } from '@/hooks/sites/useSiteControls';
 
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -8,12 +8,11 @@ import Unplug from 'lucide-react-native/icons/unplug';
 
 import { InlineNotice } from '@/components/molecules';
 import { PANEL_NOT_REACHABLE } from '@/hooks/sites/useSiteControls';
-import { useAppSelector } from '@/store/hooks';
-import { selectZones } from '@/store/reducers/sites';
-import { areaNames, countOf, faultsOf } from '@/utils/alarmWords';
+import { areaNames, faultsOf } from '@/utils/alarmWords';
 
 type Props = {
   controls: SiteControls;
+  omitted: Zone[];
   onReset: (areaIds: number[]) => void;
   site: Site;
 };
@@ -29,14 +28,12 @@ function listed(lines: string[]) {
 }
 
 /** What the state alone does not say. These sit below the buttons, so they never move them. */
-export default function SiteNotices({ controls, onReset, site }: Props) {
-  const omitted = useAppSelector((state) =>
-    listed(
-      selectZones(state, site.id)
-        .filter((zone) => zone.state === 'omitted')
-        .map(({ name, number }) => `Zone ${number}: ${name}`),
-    ),
-  );
+export default function SiteNotices({
+  controls,
+  omitted,
+  onReset,
+  site,
+}: Props) {
   const faults = faultsOf(site);
   const toReset = site.areas
     .filter(({ alarm, needsReset }) => needsReset && !alarm)
@@ -49,8 +46,8 @@ export default function SiteNotices({ controls, onReset, site }: Props) {
       {controls.blocked === PANEL_NOT_REACHABLE && (
         <InlineNotice
           icon={Unplug}
-          message="Nothing can be sent until it is back. Check the power and the internet connection at the site."
-          title={PANEL_NOT_REACHABLE}
+          message="Check the power and the internet connection at the site."
+          title="Nothing can be sent"
           tone="offline"
         />
       )}
@@ -71,14 +68,16 @@ export default function SiteNotices({ controls, onReset, site }: Props) {
         <InlineNotice
           icon={TriangleAlert}
           message={listed(faults)}
-          title={countOf(faults.length, 'fault')}
+          title={faults.length > 1 ? 'Faults' : 'Fault'}
           tone={tone}
         />
       )}
-      {omitted !== '' && (
+      {omitted.length > 0 && (
         <InlineNotice
           icon={EyeOff}
-          message={omitted}
+          message={listed(
+            omitted.map(({ name, number }) => `Zone ${number}: ${name}`),
+          )}
           title="Omitted until the next unset"
           tone={tone}
         />

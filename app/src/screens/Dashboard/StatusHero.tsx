@@ -8,24 +8,37 @@ import { RADIUS, SPACE } from '@/assets/theme';
 import { AppText, Card } from '@/components/atoms';
 import { ACTION_NAMES } from '@/hooks/arming/types';
 import { useSecondsLeft } from '@/hooks/arming/useSecondsLeft';
+import { useReachability } from '@/hooks/connection/useReachability';
 import { useRelayNow } from '@/hooks/connection/useRelayNow';
 import { useBreakpoint, usePalette } from '@/hooks/theme';
+import { isCutOff } from '@/store/reducers/connection';
 import { runningPhase, siteLook } from '@/utils/alarmWords';
 import { whenText } from '@/utils/time';
 
-import { heroDetail } from './heroDetail';
+import { caveatsOf, heroDetail } from './heroDetail';
 import StateRing from './StateRing';
 
-type Props = { controls: SiteControls; pending?: PendingArming; site: Site };
+type Props = {
+  controls: SiteControls;
+  omittedCount: number;
+  pending?: PendingArming;
+  site: Site;
+};
 
 /** A longer state, such as "1 of 2 areas set", is set smaller so that it takes two lines at most. */
 const LONGEST_LARGE_LABEL = 10;
 
-export default function StatusHero({ controls, pending, site }: Props) {
+export default function StatusHero({
+  controls,
+  omittedCount,
+  pending,
+  site,
+}: Props) {
   const { asOf, blocked } = controls;
   const palette = usePalette();
   const { isNarrow } = useBreakpoint();
   const now = useRelayNow(60_000);
+  const bannerShown = isCutOff(useReachability());
   const { icon, label, tone } = siteLook(site);
   const inAlarm = !blocked && site.state === 'alarm';
   const endsAt =
@@ -34,10 +47,13 @@ export default function StatusHero({ controls, pending, site }: Props) {
 
   const lead = blocked ? asOf && 'Last known' : 'Live';
   const age = asOf ? `as of ${whenText(asOf, now)}` : 'No report yet';
-  const waiting =
-    pending && `${ACTION_NAMES[pending.kind]} sent. Waiting for the panel…`;
+  const waiting = pending && `${ACTION_NAMES[pending.kind]} sent…`;
   const detail = blocked ? age : (waiting ?? heroDetail(site, secondsLeft));
-  const spoken = `${lead ? `${lead}: ` : ''}${label}, ${detail}`;
+  // On a small phone the notices that say more are out of sight.
+  const caveat = bannerShown ? '' : (blocked ?? caveatsOf(site, omittedCount));
+  const spoken = [lead ? `${lead}: ${label}` : label, detail, caveat]
+    .filter(Boolean)
+    .join(', ');
 
   const soft = inAlarm ? 'onAlarm' : 'muted';
   const strong = inAlarm ? 'onAlarm' : blocked ? 'offline' : tone;
@@ -46,7 +62,7 @@ export default function StatusHero({ controls, pending, site }: Props) {
   return (
     <Card
       accessible
-      label={spoken}
+      aria-label={spoken}
       role="summary"
       style={[
         styles.hero,
@@ -78,9 +94,23 @@ export default function StatusHero({ controls, pending, site }: Props) {
         >
           {label}
         </AppText>
-        <AppText color={soft} numberOfLines={3} variant="bodySmall">
+        <AppText
+          color={soft}
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={3}
+          variant="bodySmall"
+        >
           {detail}
         </AppText>
+        {caveat !== '' && (
+          <AppText
+            color={blocked || inAlarm ? soft : 'fault'}
+            maxFontSizeMultiplier={1.4}
+            variant="caption"
+          >
+            {caveat}
+          </AppText>
+        )}
       </View>
     </Card>
   );

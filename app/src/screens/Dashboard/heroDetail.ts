@@ -2,7 +2,13 @@ import type { Site } from '@remote-alarm/protocol';
 
 import { isArmed } from '@remote-alarm/protocol';
 
-import { areaName, areaNames, runningPhase } from '@/utils/alarmWords';
+import {
+  areaName,
+  areaNames,
+  countOf,
+  faultsOf,
+  runningPhase,
+} from '@/utils/alarmWords';
 
 const PHASE_ADVICE = { entry: 'Unset now', exit: 'Leave now' } as const;
 
@@ -39,7 +45,7 @@ export function heroDetail(site: Site, secondsLeft: number | undefined) {
     case 'alarm':
       return alarmDetail(site);
     case 'fault':
-      return 'Not set, and needs attention';
+      return 'Not set';
     case 'partSet':
       return partSetDetail(site);
     case 'set':
@@ -49,4 +55,15 @@ export function heroDetail(site: Site, secondsLeft: number | undefined) {
     case 'unset':
       return site.areas.length > 1 ? 'No area is set' : 'Not protected';
   }
+}
+
+/** What makes a live state worth less than it sounds. Empty if nothing does. */
+export function caveatsOf(site: Site, omittedCount: number) {
+  const faultCount = faultsOf(site).length;
+  return [
+    faultCount > 0 && countOf(faultCount, 'fault'),
+    omittedCount > 0 && `${countOf(omittedCount, 'zone')} omitted`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,6 +1,7 @@
 import type { Site } from '@remote-alarm/protocol';
 
 import Pencil from 'lucide-react-native/icons/pencil';
+import { shallowEqual } from 'react-redux';
 
 import { Entrance, IconButton } from '@/components/atoms';
 import { ScreenFrame } from '@/components/templates';
@@ -11,7 +12,7 @@ import { useSiteDetail } from '@/hooks/sites/useSiteDetail';
 import { useSiteId } from '@/navigation/siteScope';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store/hooks';
-import { selectSite } from '@/store/reducers/sites';
+import { selectSite, selectZones } from '@/store/reducers/sites';
 
 import AreaTiles from './AreaTiles';
 import ArmButtons from './ArmButtons';
@@ -27,6 +28,11 @@ function Dashboard({ site }: { site: Site }) {
   const { refresh } = useSiteDetail(siteId);
   const controls = useSiteControls(siteId);
   const pending = usePendingArming(siteId);
+  const omitted = useAppSelector(
+    (state) =>
+      selectZones(state, siteId).filter((zone) => zone.state === 'omitted'),
+    shallowEqual,
+  );
   const arming = useArming(site);
   const live = controls.blocked === undefined;
 
@@ -46,7 +52,12 @@ function Dashboard({ site }: { site: Site }) {
       title={site.name}
     >
       <Entrance>
-        <StatusHero controls={controls} pending={pending.at(-1)} site={site} />
+        <StatusHero
+          controls={controls}
+          omittedCount={omitted.length}
+          pending={pending.at(-1)}
+          site={site}
+        />
       </Entrance>
       <ArmButtons
         arming={arming}
@@ -56,6 +67,7 @@ function Dashboard({ site }: { site: Site }) {
       />
       <SiteNotices
         controls={controls}
+        omitted={omitted}
         onReset={(areaIds) => arming.withCode({ areaIds, kind: 'reset' })}
         site={site}
       />

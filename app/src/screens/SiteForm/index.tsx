@@ -9,8 +9,9 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
-import { ActionButton, Card } from '@/components/atoms';
+import { ActionButton, Card, SectionTitle } from '@/components/atoms';
 import { ChoiceGroup, FormField, InlineNotice } from '@/components/molecules';
+import DiscardGuard from '@/components/organisms/DiscardGuard';
 import { ScreenFrame } from '@/components/templates';
 import { useReachability } from '@/hooks/connection/useReachability';
 import { useSavedUserCode } from '@/hooks/sites/useSavedUserCode';
@@ -20,7 +21,6 @@ import { useAppSelector } from '@/store/hooks';
 import { selectSite } from '@/store/reducers/sites';
 
 import DeleteSite from './DeleteSite';
-import DiscardGuard from './DiscardGuard';
 import { help } from './help';
 
 const KINDS = [
@@ -82,9 +82,9 @@ function SiteForm({ site }: { site?: Site }) {
           {...thenFocus(site ? 'accessCode' : 'panelId')}
           autoCapitalize="words"
           control={control}
+          hint="Such as Home or Office"
           label="Name"
           name="name"
-          placeholder="Home"
         />
         <FormField
           {...thenFocus('accessCode')}
@@ -116,7 +116,7 @@ function SiteForm({ site }: { site?: Site }) {
           hint={
             userCode.held
               ? 'A code is saved. Leave empty to keep it'
-              : '4 to 6 digits. Leave empty to be asked when you unset'
+              : 'Optional. Without it, Unset asks each time'
           }
           label="User code"
           name="userCode"
@@ -130,6 +130,7 @@ function SiteForm({ site }: { site?: Site }) {
           />
         )}
       </Card>
+      <SectionTitle>Type</SectionTitle>
       <Controller
         control={control}
         name="kind"

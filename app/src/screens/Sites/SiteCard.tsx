@@ -76,18 +76,18 @@ function SiteCard({ onOpen, selected, site }: Props) {
         </View>
         <View style={[styles.line, styles.wrap]}>
           <StateTag {...look} />
-          {faults && look !== STATE_LOOKS.fault && (
+          {age ? (
+            <AppText color="muted" variant="caption">
+              {age}
+            </AppText>
+          ) : null}
+          {faults && site.state !== 'fault' && (
             <StateTag
               {...STATE_LOOKS.fault}
               label={faults}
               tone={blocked ? 'offline' : 'fault'}
             />
           )}
-          {age ? (
-            <AppText color="muted" variant="caption">
-              {age}
-            </AppText>
-          ) : null}
         </View>
         <View style={[styles.line, styles.wrap]}>
           <View style={styles.line}>

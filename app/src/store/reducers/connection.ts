@@ -54,3 +54,6 @@ export function selectReachability({ connection }: Root): Reachability {
   }
   return connection.link === 'down' ? 'relayUnreachable' : 'connecting';
 }
+
+export const isCutOff = (reachability: Reachability) =>
+  reachability === 'phoneOffline' || reachability === 'relayUnreachable';

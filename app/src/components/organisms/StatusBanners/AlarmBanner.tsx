@@ -10,6 +10,7 @@ import { useRelayNow } from '@/hooks/connection/useRelayNow';
 import { useSiteControls } from '@/hooks/sites/useSiteControls';
 import { usePalette } from '@/hooks/theme';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { countOf } from '@/utils/alarmWords';
 import { whenText } from '@/utils/time';
 
 type Props = { first: Site; others: Site[] };
@@ -20,14 +21,18 @@ export default function AlarmBanner({ first, others }: Props) {
   const navigation = useAppNavigation();
   const now = useRelayNow(60_000);
   const { asOf } = useSiteControls(first.id);
-  const more = others.length > 0 ? ` and ${others.length} more` : '';
-  const title = `Alarm at ${first.name}${more}`;
-  const age = asOf && `Last known, as of ${whenText(asOf, now)}`;
+  const title = `Alarm at ${first.name}`;
+  const note = [
+    asOf && `Last known, as of ${whenText(asOf, now)}`,
+    others.length > 0 && `Also at ${countOf(others.length, 'other site')}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <Tappable
       aria-live="assertive"
-      label={age ? `${title}. ${age}` : title}
+      label={note ? `${title}. ${note}` : title}
       onPress={() =>
         navigation.navigate('Site', { screen: 'Overview', siteId: first.id })
       }
@@ -43,13 +48,13 @@ export default function AlarmBanner({ first, others }: Props) {
         >
           {title}
         </AppText>
-        {age ? (
+        {note ? (
           <AppText
             color="onAlarm"
             maxFontSizeMultiplier={1.4}
             variant="caption"
           >
-            {age}
+            {note}
           </AppText>
         ) : null}
       </View>

@@ -6,6 +6,7 @@ import { SPACE } from '@/assets/theme';
 import { useReachability } from '@/hooks/connection/useReachability';
 import { SiteScope } from '@/navigation/siteScope';
 import { useAppSelector } from '@/store/hooks';
+import { isCutOff } from '@/store/reducers/connection';
 import { selectIsUnlocked } from '@/store/reducers/session';
 import { selectSitesInAlarm } from '@/store/reducers/sites';
 
@@ -21,7 +22,7 @@ export default function StatusBanners() {
   const [first, ...others] = useAppSelector(selectSitesInAlarm).filter(
     ({ id }) => !(onDashboard && id === openSiteId),
   );
-  const cutOff = reachability !== 'live' && reachability !== 'connecting';
+  const cutOff = isCutOff(reachability);
 
   if (!unlocked || (!first && !cutOff)) {
     return null;

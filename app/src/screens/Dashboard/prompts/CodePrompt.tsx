@@ -1,9 +1,10 @@
+import type { TextInput } from 'react-native';
 import type { CodeQuestion } from '@/hooks/arming/types';
 import type { PromptProps } from './types';
 
 import { userCodeSchema } from '@remote-alarm/protocol';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
@@ -28,6 +29,7 @@ export default function CodePrompt({
   const [save, setSave] = useState(replacing);
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
+  const field = useRef<TextInput>(null);
   const name = ACTION_NAMES[action.kind];
   const scope = action.areaIds && `${areaNames(site, action.areaIds)} only.`;
   const why = replacing && 'The panel no longer accepts the saved code.';
@@ -40,6 +42,7 @@ export default function CodePrompt({
       if (await arming.submitCode(action, code.data, save)) {
         setTyped('');
         setError('The panel did not accept that code');
+        field.current?.focus();
       }
       setBusy(false);
     }
@@ -64,6 +67,7 @@ export default function CodePrompt({
         label="User code"
         onChangeText={setTyped}
         onSubmitEditing={submit}
+        ref={field}
         secret
         submitBehavior="submit"
         value={typed}
