@@ -139,7 +139,7 @@ test("one site's alerts can be listed and marked without touching another's", as
 });
 
 test('chatter does not bury an unread alarm', async () => {
-  const { markRead, phone, raise } = await reporting();
+  const { markRead, phone, raise, site } = await reporting();
   await raise('alarm', 'alarm', ...Array.from({ length: 60 }, () => 'power'));
   const [, first] = await items(phone, '/notifications?unreadAlarms=true');
   await markRead({ ids: [first.id] });
@@ -147,6 +147,9 @@ test('chatter does not bury an unread alarm', async () => {
   expect(await items(phone, '/notifications?unreadAlarms=true')).toMatchObject([
     { seq: 2 },
   ]);
+  expect(
+    await items(phone, `/notifications?unreadAlarms=true&siteId=${site.id}`),
+  ).toMatchObject([{ seq: 2 }]);
   const missed = await phone.socket.emitWithAck('notifications:missed', 0);
   expect(missed).toHaveLength(50);
   expect([missed[0].seq, missed.at(-1).seq]).toEqual([62, 2]);

@@ -7,10 +7,12 @@ import {
   area,
   dialAsBridge,
   drained,
+  event,
   items,
   MINUTE,
   scriptedHousehold,
   snapshot,
+  spawnRelay,
 } from './support';
 
 async function restart(world, phone) {
@@ -122,4 +124,27 @@ test('a client that has stalled does not hold up a shutdown', async () => {
   await world.stopRelay();
 
   expect(await world.admin.listPanels()).toMatchObject([{ online: false }]);
+});
+
+test('a relay that was killed keeps what it confirmed, and does not come back showing the panel online', async () => {
+  const world = await testWorld();
+  const { panel, phone, site } = await world.household({ started: false });
+  await world.stopRelay();
+  const doomed = await spawnRelay({ store: world.store });
+  const bridge = await dialAsBridge(doomed.url, panel);
+  await bridge.report({
+    events: [event(world)],
+    snapshot: snapshot({ areas: [area({ alarm: true })] }),
+  });
+
+  await doomed.kill();
+  await expect
+    .poll(() => world.startRelay().then(() => 'started'))
+    .toBe('started');
+
+  expect(await phone.site(site.id)).toMatchObject({
+    online: false,
+    state: 'alarm',
+    unreadCount: 1,
+  });
 });

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import {
   BRIDGE_NAMESPACE,
   BRIDGE_PROTOCOL,
   toIso,
 } from '@remote-alarm/protocol';
-import { request, until } from '@remote-alarm/testkit';
+import { request, startProgram, until } from '@remote-alarm/testkit';
+import Database from 'better-sqlite3';
+import pg from 'pg';
 import { io } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
 
 import { openStore } from '../store/openStore';
+import { storeFile } from '../store/sqlite';
 
 export const MINUTE = 60_000;
 
@@ -179,4 +183,31 @@ export async function everyRow(world) {
   );
   await store.close();
   return tables.flat();
+}
+
+/** Starts a relay that can be killed outright. It runs on the real clock. */
+export async function spawnRelay(options) {
+  const script = fileURLToPath(
+    new URL('fixtures/relayProcess.ts', import.meta.url),
+  );
+  const program = startProgram([process.execPath, '--import', 'tsx', script], {
+    input: JSON.stringify(options),
+  });
+  const kill = async () => void (await program.stop('SIGKILL'));
+  onTestFinished(kill);
+  const [url] = await program.printed(/(http\S+)\n/);
+  return { kill, url };
+}
+
+/** Keeps writers out, as another program could. Gives the function that lets go. */
+export async function lockStore({ store }) {
+  if (store.dataDir) {
+    const db = new Database(storeFile(store.dataDir));
+    db.exec('begin immediate');
+    return () => db.close();
+  }
+  const client = new pg.Client(store.databaseUrl);
+  await client.connect();
+  await client.query('begin; lock table panels in exclusive mode');
+  return () => client.end();
 }

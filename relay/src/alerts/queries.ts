@@ -74,7 +74,8 @@ export const selectUnreadAlarms = query(unreadAlarms);
 
 export const selectSiteUnreadAlarms = query(
   (db, args: Recent & { siteId: string }) =>
-    unreadAlarms(db, args).where('siteId', '=', args.siteId),
+    // As an expression the site picks no index, so that of unread alarms is still used.
+    unreadAlarms(db, args).where(sql<string>`"siteId" || ''`, '=', args.siteId),
 );
 
 export const selectSiteOfNotification = query(

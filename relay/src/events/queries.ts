@@ -25,24 +25,39 @@ export const selectEvent = query(
       .where('id', '=', id),
 );
 
-const page = (db: Kysely<Tables>, { after, before, panelId }: PanelRange) =>
+const newest = (db: Kysely<Tables>, { after, before, panelId }: PanelRange) =>
   db
     .selectFrom('events')
-    .select(['body', 'seq'])
+    .select('seq')
     .where('panelId', '=', panelId)
     .where('seq', '>', after)
     .where('seq', '<', before)
     .orderBy('seq', 'desc')
     .limit(PAGE_ROWS);
 
-export const selectPage = query(page);
+// The numbers are picked first, from an index alone. Asked for whole rows, SQLite walks the log.
+const rowsOf = (
+  db: Kysely<Tables>,
+  { panelId }: PanelRange,
+  seqs: ReturnType<typeof newest>,
+) =>
+  db
+    .selectFrom('events')
+    .select(['body', 'seq'])
+    .where('panelId', '=', panelId)
+    .where('seq', 'in', seqs)
+    .orderBy('seq', 'desc');
+
+export const selectPage = query((db, args: PanelRange) =>
+  newest(db, args).select('body'),
+);
 
 export const selectPageOfType = query(
   (db, args: PanelRange & { type: EventType }) =>
-    page(db, args).where('type', '=', args.type),
+    rowsOf(db, args, newest(db, args).where('type', '=', args.type)),
 );
 
 export const selectPageOfZone = query(
   (db, args: PanelRange & { zone: number }) =>
-    page(db, args).where('historyZone', '=', args.zone),
+    rowsOf(db, args, newest(db, args).where('historyZone', '=', args.zone)),
 );

@@ -1,0 +1,69 @@
+import { testWorld } from '@remote-alarm/testkit/vitest';
+import Database from 'better-sqlite3';
+import { expect, test } from 'vitest';
+
+import * as accounts from '../accounts/queries';
+import * as alerts from '../alerts/queries';
+import * as commands from '../commands/queries';
+import * as events from '../events/queries';
+import * as keypad from '../keypad/queries';
+import * as links from '../links/queries';
+import * as panels from '../panels/queries';
+import * as sites from '../sites/queries';
+import { SQLITE } from '../store/dialects';
+import { storeFile } from '../store/sqlite';
+import * as upkeep from '../upkeep/queries';
+
+const FIELDS =
+  'after afterId before cutoff dueBy hash id key kind panelId ref scope sentBy seq sessionId signInId since siteId type userId zone email keep nodeId';
+const ARGS = Object.fromEntries(FIELDS.split(' ').map((field) => [field, 1]));
+
+test('no read or purge scans a table, and no page is sorted, so costs stay flat as the store grows', async () => {
+  const db = new Database(storeFile((await testWorld()).store.dataDir));
+  const explainer = {
+    dialect: SQLITE,
+    run: async (text, values) =>
+      db.prepare(`explain query plan ${text}`).all(values),
+  };
+  const queries = Object.entries({
+    ...accounts,
+    ...alerts,
+    ...commands,
+    ...events,
+    ...keypad,
+    ...links,
+    ...panels,
+    ...sites,
+    ...upkeep,
+  });
+  const plans = {};
+  for (const [name, query] of queries.filter(([name]) =>
+    /^(select|lock|delete)/.test(name),
+  )) {
+    plans[name] = (await query(explainer, ARGS))
+      .map(({ detail }) => detail)
+      .join('\n');
+  }
+  db.close();
+  const matching = (pattern) =>
+    Object.keys(plans)
+      .filter((name) => pattern.test(plans[name]))
+      .sort();
+
+  // These read a handful of rows, or run only when a node has died.
+  expect(matching(/^SCAN/m)).toEqual([
+    'deleteNotices',
+    'selectNodes',
+    'selectPanelsOnNode',
+  ]);
+  expect(matching(/TEMP B-TREE/)).toEqual(['selectSignIns']);
+  expect(plans.selectPageOfType).toContain('events_panelId_type_seq');
+  expect(plans.selectPageOfZone).toContain('events_panelId_historyZone_seq');
+  expect(plans.selectUnreadAlarms).toContain(
+    'notifications_userId_severity_seq',
+  );
+  expect(plans.selectSiteUnreadAlarms).toContain(
+    'notifications_userId_severity_seq',
+  );
+  expect(plans.selectCodesInFlight).toContain('commands_pending_sentAt');
+});
