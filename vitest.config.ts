@@ -1,7 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const otherStore = process.env.TEST_DATABASE_URL ? 'sqlite' : 'postgres';
 
 export default defineConfig({
   test: {
+    exclude: [...defaultExclude, `**/*.${otherStore}.test.ts`],
     expect: {
       poll: { interval: 10, timeout: 10_000 },
       requireAssertions: true,
