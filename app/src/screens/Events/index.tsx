@@ -10,6 +10,7 @@ import { LogList } from '@/components/organisms';
 import { SiteFrame } from '@/components/templates';
 import { useEventLog } from '@/hooks/history/useEventLog';
 import { useSiteControls } from '@/hooks/sites/useSiteControls';
+import { useBreakpoint } from '@/hooks/theme';
 import { useSiteId } from '@/navigation/siteScope';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { EVENT_LOOKS } from '@/utils/eventWording';
@@ -27,6 +28,7 @@ export default function EventsScreen() {
   const navigation = useAppNavigation();
   const siteId = useSiteId();
   const { blocked } = useSiteControls(siteId);
+  const { isWide } = useBreakpoint();
   const [types, setTypes] = useState<EventType[]>([]);
   const log = useEventLog(siteId, types);
 
@@ -64,7 +66,7 @@ export default function EventsScreen() {
 
   return (
     <SiteFrame help={help} scroll={false} title="Event log">
-      <FilterBar label="Event types to show">
+      <FilterBar label="Event types to show" wrap={isWide}>
         <FilterToggle
           label="All"
           onPress={showAll}

@@ -17,6 +17,10 @@ import {
   selectIsTextFaint,
   selectThemeMode,
 } from '@/store/reducers/appearance';
+import {
+  selectBiometricsOn,
+  selectOffersBiometrics,
+} from '@/store/reducers/session';
 
 import { help } from './help';
 import ProfileCard from './ProfileCard';
@@ -26,6 +30,8 @@ export default function SettingsScreen() {
   const { navigate } = useAppNavigation();
   const mode = useAppSelector(selectThemeMode);
   const faint = useAppSelector(selectIsTextFaint);
+  const offersBiometrics = useAppSelector(selectOffersBiometrics);
+  const biometricsOn = useAppSelector(selectBiometricsOn);
 
   return (
     <ScreenFrame help={help} large title="Settings">
@@ -44,11 +50,14 @@ export default function SettingsScreen() {
           onPress={() => navigate('Appearance')}
           value={THEME_MODES.find(({ value }) => value === mode)?.label}
         />
-        <MenuRow
-          icon={ShieldCheck}
-          label="Security"
-          onPress={() => navigate('Security')}
-        />
+        {offersBiometrics && (
+          <MenuRow
+            icon={ShieldCheck}
+            label="Security"
+            onPress={() => navigate('Security')}
+            value={biometricsOn ? 'Lock on' : 'Lock off'}
+          />
+        )}
         <MenuRow
           icon={KeyRound}
           label="Change password"

@@ -8,6 +8,7 @@ import {
   archivesChanged,
   logForgotten,
   selectArchive,
+  selectTail,
 } from '@/store/reducers/history';
 import { selectSite, selectSites } from '@/store/reducers/sites';
 
@@ -47,7 +48,11 @@ export function createHistory(
 
   /** A relay restored from a backup gives the lost events' numbers to new ones. */
   function forgetIfRewound({ eventSeq, id }: Pulse['sites'][number]) {
-    if (eventSeq < (selectArchive(store.getState(), id)?.seq ?? 0)) {
+    const tail = selectTail(store.getState(), id);
+    // A live tail may be ahead of the pulse by a push that overtook it.
+    const known =
+      tail && !tail.live ? tail : selectArchive(store.getState(), id);
+    if (eventSeq < (known?.seq ?? 0)) {
       abandon(id);
       store.dispatch(logForgotten({ siteId: id }));
       void removeChunks(id);

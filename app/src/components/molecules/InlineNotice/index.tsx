@@ -4,7 +4,7 @@ import type { Tone } from '@/assets/theme';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE, tintOf } from '@/assets/theme';
+import { blend, RADIUS, SPACE } from '@/assets/theme';
 import { ActionButton, AppText, Glyph } from '@/components/atoms';
 import { usePalette } from '@/hooks/theme';
 
@@ -24,11 +24,14 @@ export default function InlineNotice({
   title,
   tone = 'primary',
 }: Props) {
-  const backgroundColor = tintOf(usePalette(), tone);
+  const palette = usePalette();
+  // Fainter than a pill's tint, which turns muddy over so large an area.
+  const backgroundColor = blend(palette[tone], palette.surface, 0.06);
+  const borderColor = blend(palette[tone], palette.surface, 0.45);
   return (
     <View
       role={tone === 'alarm' || tone === 'fault' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }]}
+      style={[styles.notice, { backgroundColor, borderColor }]}
     >
       <Glyph color={tone} icon={icon} />
       <View style={styles.words}>
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
   action: { alignSelf: 'flex-start', marginTop: 8 },
   notice: {
     borderRadius: RADIUS.menuRow,
+    borderWidth: 1,
     flexDirection: 'row',
     gap: SPACE.icon,
     padding: SPACE.icon,

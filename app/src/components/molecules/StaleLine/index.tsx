@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
+import { useReachability } from '@/hooks/connection/useReachability';
 
 import AsOfNote from '../AsOfNote';
 
@@ -8,9 +9,13 @@ type Props = { asOf: string | undefined; reason?: string };
 
 /** An "as of" pinned above a list, so that it cannot scroll away from what it qualifies. */
 export default function StaleLine({ asOf, reason }: Props) {
+  const reachability = useReachability();
+  const bannerSaysWhy =
+    reachability !== 'live' && reachability !== 'connecting';
+  const lead = reason && !bannerSaysWhy ? `${reason} · as of` : undefined;
   return asOf ? (
     <View style={styles.line}>
-      <AsOfNote at={asOf} lead={reason && `${reason} · as of`} />
+      <AsOfNote at={asOf} lead={lead} />
     </View>
   ) : null;
 }

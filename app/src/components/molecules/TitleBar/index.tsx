@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   bar: {
     alignItems: 'center',
     flexDirection: 'row',
-    minHeight: 56,
+    minHeight: 64,
     paddingHorizontal: 6,
     paddingVertical: SPACE.tight,
   },

@@ -101,7 +101,7 @@ export default function FeedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.gutter, paddingTop: SPACE.icon },
+  content: { padding: SPACE.gutter, paddingTop: 8 },
   spaced: { paddingBottom: SPACE.row },
   stack: { gap: SPACE.row },
 });

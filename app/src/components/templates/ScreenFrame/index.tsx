@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: SPACE.gutter,
     padding: SPACE.gutter,
-    paddingTop: SPACE.icon,
+    paddingTop: 8,
   },
   fill: { flex: 1 },
   footer: {

@@ -1,0 +1,114 @@
+import { appUrl, button, expect, signIn, test, text } from './support/fixtures';
+
+async function openTab(page, world, tab) {
+  const household = await world.household();
+  await signIn(page, appUrl(world), household.user);
+  await button(page, /^Home,/).click();
+  await page.getByRole('tab', { name: tab }).click();
+  return { ...household, standIn: household.panel.standIn };
+}
+
+function raiseAndClearAlarm(standIn) {
+  standIn.wall({ action: 'set' });
+  standIn.setZone(4, 'active');
+  standIn.wall({ action: 'unset' });
+}
+
+const eventRows = (page) => button(page, / · \d\d:\d\d$/);
+
+test('an output shows pending and then on, and goes back when refused', async ({
+  page,
+  world,
+}) => {
+  const { panel, standIn } = await openTab(page, world, 'Outputs');
+  const garden = page.getByRole('switch', { name: 'Garden lights' });
+  await expect(garden).toBeEnabled();
+  panel.link.stall();
+  await garden.click();
+  await expect(garden).toHaveAttribute('aria-busy', 'true');
+  await expect(garden).not.toBeChecked();
+  panel.link.restore();
+  await expect(garden).toBeChecked();
+
+  standIn.configure({ reply: 'refuse' });
+  const porch = page.getByRole('switch', { name: 'Porch light' });
+  await porch.click();
+  await expect(page.getByTestId('toast')).toContainText('refused');
+  await expect(page.locator('#announcements')).toContainText('refused');
+  await expect(porch).not.toBeChecked();
+});
+
+test('the event log lists only alarms when only Alarm is chosen', async ({
+  page,
+  world,
+}) => {
+  const { standIn } = await openTab(page, world, 'Events');
+  raiseAndClearAlarm(standIn);
+  await expect(button(page, /, Unset · /)).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Alarm' }).click();
+  await expect(eventRows(page)).toHaveText([/Alarm in House/]);
+  await page.getByRole('checkbox', { name: 'All' }).click();
+  await expect(button(page, /, Unset · /)).toBeVisible();
+});
+
+test('scrolling the event log reaches its first event, pages down', async ({
+  page,
+  world,
+}) => {
+  const { panel, phone, user } = await world.household();
+  panel.standIn.configure({ mains: false });
+  for (let change = 0; change < 110; change += 1) {
+    panel.standIn.setZone(2, change % 2 ? 'closed' : 'active');
+  }
+  await phone.awaitPush('event:new', { seq: 111 });
+  await signIn(page, appUrl(world), user);
+  await button(page, /^Home,/).click();
+  await page.getByRole('tab', { name: 'Events' }).click();
+
+  await eventRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(text(page, 'Mains power failed')).toBeInViewport({
+      timeout: 300,
+    });
+  }).toPass();
+});
+
+test('flight mode shows a banner, disables controls and keeps the log readable', async ({
+  context,
+  page,
+  world,
+}) => {
+  const { standIn } = await openTab(page, world, 'Outputs');
+  raiseAndClearAlarm(standIn);
+  standIn.switchOutput(1, true, { name: 'Timer', via: 'panel' });
+  await expect(page.getByRole('switch', { name: 'Porch light' })).toBeChecked();
+  await world.settle();
+
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('This device is offline');
+  await expect(page.getByRole('switch', { name: 'Gate' })).toBeDisabled();
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(button(page, /^Alarm in House/)).toBeVisible();
+  await expect(text(page, /^Last known, as of/).last()).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(text(page, /^Last known, as of/)).toHaveCount(0);
+});
+
+test('a missing canister disables the fire test and says so; a double click fires once', async ({
+  page,
+  world,
+}) => {
+  const { standIn } = await openTab(page, world, 'Fog');
+  standIn.setFog('fog-1', { canister: 'missing' });
+  await expect(text(page, 'The canister is missing')).toBeVisible();
+  await expect(button(page, /^Fire test/)).toBeDisabled();
+
+  standIn.setFog('fog-1', { canister: 'ok' });
+  await button(page, /^Fire test/).click();
+  await button(page, 'Fire for 3 s').dblclick();
+  await expect(page.getByTestId('toast')).toContainText('firing for 3 s');
+  expect(standIn.inspect().commands).toEqual([{ kind: 'fog' }]);
+});
