@@ -104,9 +104,12 @@ export class RemoteKeypad implements DriverKeypad {
 
   /** Presses the cross until it changes nothing. Not in exit time, which it might cancel. */
   private async backOut(): Promise<void> {
+    const { mirror, session } = this.parts;
+    if (this.touched && mirror.reading) {
+      await session.turn(Rank.command, (link) => mirror.glance(link));
+    }
     const mayPress = () =>
-      this.parts.mirror.reading?.areas.every(({ phase }) => phase !== 'exit') ??
-      false;
+      mirror.reading?.areas.every(({ phase }) => phase !== 'exit') ?? false;
     for (let depth = 1; this.touched && mayPress(); depth += 1) {
       const before = this.drawing;
       if ((await this.send('no', mayPress)) !== 'sent') {

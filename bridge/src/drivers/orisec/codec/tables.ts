@@ -6,6 +6,13 @@ import { Id } from './ids';
 /** An oversized reply produces silence. Real panels are known to send this much. */
 const SAFE_REPLY_BYTES = 250;
 
+/** How many names as long as the longest of these fit in one reply. */
+export const namesThatFit = (names: readonly string[]) =>
+  Math.floor(
+    (SAFE_REPLY_BYTES - FRAME_OVERHEAD_BYTES - BLOCK_HEADER_BYTES) /
+      Math.max(...names.map(({ length }) => length + 1)),
+  );
+
 /** The widths in bytes that each table of numbers is known in. */
 const ITEM_WIDTHS: Record<number, readonly number[]> = {
   [Id.activations]: [2],

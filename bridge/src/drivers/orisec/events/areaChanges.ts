@@ -53,6 +53,7 @@ function remember(area: LiveArea, setter?: Actor): RememberedArea {
 function actionIn(step: Step, { causes, watched }: Circumstances): Action[] {
   const { now, was } = step;
   const unnamed = watched ? PANEL_USER : undefined;
+  const setter = watched ? was.setter : undefined;
   const action = (type: Action['type'], done: string, actor?: Actor) => [
     { actor: actor ?? unnamed, area: now, done, type },
   ];
@@ -63,7 +64,7 @@ function actionIn(step: Step, { causes, watched }: Circumstances): Action[] {
   ) {
     const done =
       now.arm === 'set' ? 'set' : `part set ${now.partSetLevel ?? ''}`;
-    return action('set', done.trim(), was.setter ?? causes.take('set', now.id));
+    return action('set', done.trim(), setter ?? causes.take('set', now.id));
   }
   if (now.arm !== 'unset') {
     return [];

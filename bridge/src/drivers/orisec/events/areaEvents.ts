@@ -17,11 +17,11 @@ import { reconcile } from './reconcile';
  */
 export class AreaEvents {
   private areas?: RememberedArea[];
-  private catchingUp = true;
   private changes: Change[] = [];
   private due = false;
   private layout?: Layout;
   private readonly logReader: LogReader;
+  private regainedAt?: number;
   private running = false;
   private watched = false;
 
@@ -34,7 +34,6 @@ export class AreaEvents {
   }
 
   lostContact(): void {
-    this.catchingUp = true;
     this.watched = false;
   }
 
@@ -48,6 +47,7 @@ export class AreaEvents {
     });
     this.areas = areas;
     this.layout = reading.layout;
+    this.regainedAt = this.watched ? this.regainedAt : clock.now();
     this.watched = true;
     this.changes.push(...changes);
     if (changes.length > 0) {
@@ -79,18 +79,18 @@ export class AreaEvents {
   private async pass(layout: Layout): Promise<void> {
     const { memory, session } = this.parts;
     // Taken before the log is read, so that the log is at least as new as these.
-    const { areas, catchingUp, changes } = this;
+    const { areas, changes, regainedAt } = this;
     this.changes = [];
     const { cursor, told } = memory.state;
     const news = await this.logReader.since(cursor).catch(ignoreLinkFault);
     if (session.closed) {
       return;
     }
-    if (news && catchingUp && this.watched) {
-      this.catchingUp = false;
+    if (news && this.regainedAt === regainedAt) {
+      this.regainedAt = undefined;
     }
     const entries = news?.entries;
-    const result = reconcile({ catchingUp, changes, entries, layout, told });
+    const result = reconcile({ changes, entries, layout, regainedAt, told });
     await memory.save(
       { areas, cursor: news?.cursor ?? cursor, told: result.told },
       result.events,

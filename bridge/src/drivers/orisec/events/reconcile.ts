@@ -11,15 +11,17 @@ import { LogCode } from '../codec/log';
 
 /** How many more readings of the log an incident waits for its other half. */
 const PASSES_TO_WAIT = 3;
-const SAME_INCIDENT_MS = 30_000;
+const LONGEST_LOG_LAG_MS = 30_000;
+/** The log's times are whole seconds. */
+const STAMP_ERROR_MS = 1000;
 
 export interface Pass {
-  /** Whether the panel was out of contact, so that the flags may have missed sets and unsets. */
-  catchingUp: boolean;
   changes: readonly Change[];
   /** Undefined when the log could not be read. */
   entries?: readonly TimedEntry[];
   layout: Layout;
+  /** When contact was last made, until the log has been read since. Earlier sets went unseen. */
+  regainedAt?: number;
   told: readonly Told[];
 }
 
@@ -35,7 +37,7 @@ function settingType({ description }: TimedEntry): EventType {
 }
 
 /** Undefined for an entry that is no news, or that the flags tell better. */
-function typeOf(entry: TimedEntry, catchingUp: boolean): EventType | undefined {
+function typeOf(entry: TimedEntry, missed: boolean): EventType | undefined {
   switch (entry.group) {
     case 'fault':
       return isAboutMains(entry) ? 'power' : 'fault';
@@ -44,7 +46,7 @@ function typeOf(entry: TimedEntry, catchingUp: boolean): EventType | undefined {
         ? 'zone'
         : undefined;
     case 'setting':
-      return catchingUp ? settingType(entry) : undefined;
+      return missed ? settingType(entry) : undefined;
     default:
       return entry.group;
   }
@@ -87,7 +89,7 @@ function isOtherHalf(earlier: Told, later: Told): boolean {
     earlier.topic === later.topic &&
     // The flags may be read long after an entry was logged, but not long before.
     (earlier.source === 'log' ||
-      (Math.abs(later.at - earlier.at) < SAME_INCIDENT_MS &&
+      (later.at < earlier.at + LONGEST_LOG_LAG_MS &&
         (zones.includes(undefined) || zones[0] === zones[1])))
   );
 }
@@ -97,7 +99,8 @@ function isOtherHalf(earlier: Told, later: Told): boolean {
  * show nothing between polls. So either may tell of an incident, and the second is left out.
  */
 export function reconcile(pass: Pass): { events: DriverEvent[]; told: Told[] } {
-  const { catchingUp, changes, entries = [], layout } = pass;
+  const { changes, entries = [], layout, regainedAt = -Infinity } = pass;
+  const wasMissed = ({ at }: TimedEntry) => at < regainedAt - STAMP_ERROR_MS;
   const events: DriverEvent[] = [];
   const told = pass.told
     .map((half) => ({
@@ -130,21 +133,24 @@ export function reconcile(pass: Pass): { events: DriverEvent[]; told: Told[] } {
   };
 
   for (const entry of entries) {
-    const type = typeOf(entry, catchingUp);
+    const type = typeOf(entry, wasMissed(entry));
     if (type) {
       tell(eventOf(entry, type, layout), 'log', topicOf(entry, type));
     }
   }
 
   const setting = entries.findLast(({ group }) => group === 'setting');
-  const logToldOfFailure = told.some(({ topic }) => topic === 'failedSet');
-  for (const { event, topic } of changes) {
+  const logHasTold = ({ event, topic }: Change) =>
+    topic === 'settingStopped'
+      ? told.some((half) => half.topic === 'failedSet')
+      : !event.actor && setting && wasMissed(setting);
+  for (const change of changes) {
+    const { event, topic } = change;
     if (topic !== 'setting' && topic !== 'settingStopped') {
       tell(event, 'flags', topic);
-    } else if (
-      topic === 'settingStopped' ? !logToldOfFailure : !(catchingUp && setting)
-    ) {
-      const panelsWords = event.actor?.via === 'panel' && setting;
+    } else if (!logHasTold(change)) {
+      const panelsWords =
+        setting && !wasMissed(setting) && event.actor?.via !== 'app';
       events.push(
         panelsWords
           ? { ...event, text: `${event.text}: ${setting.description}` }

@@ -7,13 +7,14 @@ import { MAX_OUTPUTS, MAX_ZONES } from '@remote-alarm/protocol';
 
 import { Id } from '../codec/ids';
 import { read } from '../codec/requests';
-import { batches, decodeTexts, numbersIn } from '../codec/tables';
+import { batches, decodeTexts, namesThatFit, numbersIn } from '../codec/tables';
 import { isShown } from '../codec/zones';
 import { ignoreLinkFault, NoAnswer } from '../session/faults';
 import { Rank } from '../session/session';
 import { itemsOf } from './items';
 
 const NAMES_PER_READ = 15;
+const FEWEST_NAMES_PER_READ = 4;
 const BYTES_PER_READ = 100;
 const SET_UP_GAP_MS = 100;
 /** A flag is one byte, with a bit for each area. */
@@ -45,26 +46,28 @@ function setUpReader(session: Session) {
     }
     return items;
   };
-  /** Long names can make a reply too big to be sent, so silence halves the batch. */
-  const textBatch = async ({ count, id, start }: Read): Promise<string[]> => {
-    try {
-      const texts = (await paced({ count, id, start })).flatMap(decodeTexts);
-      return Array.from({ length: count }, (_, index) => texts[index] ?? '');
-    } catch (error) {
-      if (!(error instanceof NoAnswer) || count <= NAMES_PER_READ / 2) {
-        throw error;
-      }
-      const half = Math.ceil(count / 2);
-      return [
-        ...(await textBatch(read(id, start, half))),
-        ...(await textBatch(read(id, start + half, count - half))),
-      ];
-    }
-  };
+  /** Long names can make a reply too big to be sent, so they and silence shrink the batch. */
   const texts = async (id: number, total: number) => {
     const items: string[] = [];
-    for (const batch of batches(id, total, NAMES_PER_READ)) {
-      items.push(...(await textBatch(batch)));
+    let size = NAMES_PER_READ;
+    while (items.length < total) {
+      const count = Math.min(size, total - items.length);
+      try {
+        const blocks = await paced(read(id, items.length + 1, count));
+        const names = blocks.flatMap(decodeTexts);
+        items.push(
+          ...Array.from({ length: count }, (_, index) => names[index] ?? ''),
+        );
+        size = Math.max(
+          FEWEST_NAMES_PER_READ,
+          Math.min(size, namesThatFit(names)),
+        );
+      } catch (error) {
+        if (!(error instanceof NoAnswer) || count <= FEWEST_NAMES_PER_READ) {
+          throw error;
+        }
+        size = Math.ceil(count / 2);
+      }
     }
     return items;
   };
