@@ -1,0 +1,126 @@
+import {
+  panelStatusSchema,
+  refusal,
+  systemClock,
+} from '@remote-alarm/protocol';
+import { pino } from 'pino';
+import { expect, onTestFinished, vi } from 'vitest';
+
+import { StandInPanel } from '../standIn';
+
+export const ANN = { name: 'ann@example.com', via: 'app' };
+export const USER_CODE = '1234';
+
+export const pass = (ms) => vi.advanceTimersByTimeAsync(ms);
+
+/** Moves time on until the promise settles. */
+export async function outcomeOf(promise) {
+  let settled = false;
+  const watched = promise.finally(() => (settled = true));
+  for (await pass(0); !settled; await pass(5)) {}
+  return watched;
+}
+
+export function standInOnFakeTime({
+  layout = 'home',
+  now = '2027-01-06T14:00:00Z',
+} = {}) {
+  vi.useFakeTimers({ now: new Date(now) });
+  onTestFinished(() => void vi.useRealTimers());
+  return new StandInPanel({ clock: systemClock, layout, userCode: USER_CODE });
+}
+
+/** Stands where the bridge does, and keeps all that a driver tells it. */
+export function rigFor(factory) {
+  const logLines = [];
+  const log = pino(
+    { level: 'debug' },
+    { write: (line) => logLines.push(line) },
+  );
+  let silence;
+  onTestFinished(() =>
+    expect(logLines.join('')).not.toContain('driver failed'),
+  );
+
+  const rig = {
+    area: (id = 1) => rig.status().areas.find((area) => area.id === id),
+    checkpoint: undefined,
+    codesJudged: [],
+    /** As a kill would: nothing more is heard from it, and nothing more is stored. */
+    crash: () => silence(),
+    driver: undefined,
+    events: [],
+    eventsOf: (...types) =>
+      rig.events.filter(({ type }) => types.includes(type)),
+    faces: [],
+    logs: () => logLines.join(''),
+    online: false,
+    press: (key, inTime = () => true) =>
+      outcomeOf(rig.driver.keypad.press(key, inTime)),
+    run: (kind, payload, veto) => outcomeOf(rig.send(kind, payload, veto)),
+    screen: () => rig.faces.at(-1).lines.join('\n'),
+    /** Without `veto`, it expires after 10 s, as the bridge's commands do. */
+    send(kind, payload = {}, veto = undefined) {
+      const notAfter = Date.now() + 10_000;
+      return rig.driver.execute(
+        { kind, payload },
+        {
+          actor: ANN,
+          veto:
+            veto ??
+            (() => (Date.now() > notAfter ? refusal('expired') : undefined)),
+        },
+      );
+    },
+    async start({ settleMs = 6000 } = {}) {
+      let alive = true;
+      silence = () => {
+        alive = false;
+        rig.online = false;
+      };
+      const whileAlive =
+        (act) =>
+        (...parameters) =>
+          alive && act(...parameters);
+      const clock = {
+        ...systemClock,
+        after: (ms, run) => systemClock.after(ms, whileAlive(run)),
+      };
+      rig.driver = factory({ clock, log }, () => alive);
+      await rig.driver.start(
+        {
+          codeJudged: whileAlive((accepted) => rig.codesJudged.push(accepted)),
+          display: whileAlive((face) => rig.faces.push(face)),
+          gone: whileAlive(() => (rig.online = false)),
+          async record(events, checkpoint = rig.checkpoint) {
+            if (alive) {
+              rig.events.push(...events);
+              rig.checkpoint =
+                checkpoint && JSON.parse(JSON.stringify(checkpoint));
+            }
+          },
+          status: whileAlive((status) => {
+            rig.online = true;
+            rig.statuses.push(panelStatusSchema.parse(status));
+          }),
+        },
+        rig.checkpoint,
+      );
+      await pass(settleMs);
+      return rig;
+    },
+    status: () => rig.statuses.at(-1),
+    statuses: [],
+    async stop() {
+      await outcomeOf(rig.driver.stop());
+      rig.online = false;
+    },
+    async type(...keys) {
+      for (const key of keys) {
+        expect(await rig.press(key)).toBe('sent');
+      }
+    },
+    zone: (number) => rig.status().zones.find((zone) => zone.number === number),
+  };
+  return rig;
+}

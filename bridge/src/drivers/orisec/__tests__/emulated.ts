@@ -1,0 +1,47 @@
+import { expect, onTestFinished } from 'vitest';
+
+import { rigFor, standInOnFakeTime } from '../../__tests__/rig';
+import { Id } from '../codec/ids';
+import { driverOver } from '../driver';
+import { OrisecEmulator, STANDING_CODE } from '../emulator';
+
+export const isArming = ({ id }) => id === Id.arming;
+export const isPoll = ({ id }) => id === Id.flags;
+
+/** The driver and an emulated panel that answers in 30 ms, joined in memory. */
+export function emulatedDriver(
+  panel,
+  { code = STANDING_CODE, fogUnits = undefined, ...options } = {},
+) {
+  const emulator = new OrisecEmulator(panel, { replyMs: 30, ...options });
+  const { fogWiring } = emulator.premises;
+  onTestFinished(() => expect(emulator.forbidden).toEqual([]));
+
+  const factory = (tools, isAlive) =>
+    driverOver({
+      code,
+      fogUnits: fogUnits ?? (fogWiring ? [fogWiring] : []),
+      openPort: (listener) =>
+        emulator.openPort({
+          ...listener,
+          received: (datagram) => isAlive() && listener.received(datagram),
+        }),
+      timeZone: emulator.quirks.timeZone,
+    })(tools);
+  return { emulator, factory };
+}
+
+export async function startEmulated({
+  layout = undefined,
+  now = undefined,
+  started = true,
+  ...options
+} = {}) {
+  const panel = standInOnFakeTime({ layout, now });
+  const { emulator, factory } = emulatedDriver(panel, options);
+  const rig = rigFor(factory);
+  if (started) {
+    await rig.start();
+  }
+  return { emulator, panel, rig };
+}

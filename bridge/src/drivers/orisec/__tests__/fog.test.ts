@@ -1,0 +1,155 @@
+import { describe, expect, it } from 'vitest';
+
+import { ANN, pass } from '../../__tests__/rig';
+import { Id } from '../codec/ids';
+import { isPoll, startEmulated } from './emulated';
+
+const FIRE_OUTPUT = 4;
+const test = (seconds) => ({ action: 'test', seconds, unitId: 'fog-1' });
+const switching =
+  (on) =>
+  ({ data, id }) =>
+    id === Id.control && data[2] === Number(on);
+
+async function startFog() {
+  const started = await startEmulated({ wiresFog: true });
+  return { ...started, firing: () => started.emulator.premises.firing };
+}
+
+describe('a fog test', () => {
+  it('fires for the time asked, once, and is logged once', async () => {
+    const { emulator, firing, rig } = await startFog();
+    await rig.run('fog', test(3));
+    expect(await rig.run('fog', test(3))).toMatchObject({
+      message: 'The unit is already firing',
+    });
+    await pass(2700);
+    expect(firing()).toBe(true);
+    await pass(300);
+    expect(firing()).toBe(false);
+    await pass(10_000);
+    expect(emulator.writes(Id.control)).toEqual(['d3070102', 'd3070002']);
+    expect(rig.events).toMatchObject([{ actor: ANN, type: 'fog' }]);
+  });
+
+  it.each([
+    [
+      'the reply to firing is lost',
+      { fate: 'replyLost', matches: switching(true) },
+    ],
+    [
+      'the request to stop is lost',
+      { fate: 'requestLost', matches: switching(false) },
+    ],
+    [
+      'the panel ignores the request to stop',
+      { fate: 'ignored', matches: switching(false) },
+    ],
+  ])('ends promptly when %s', async (_, mishap) => {
+    const { emulator, firing, rig } = await startFog();
+    emulator.arrange(mishap);
+    const verdict = rig.send('fog', test(1));
+    await pass(500);
+    expect(firing()).toBe(true);
+    await pass(1200);
+    expect(firing()).toBe(false);
+    await pass(10_000);
+    expect((await verdict).status).not.toBe('refused');
+  });
+
+  it('is not called refused when it fired unseen', async () => {
+    const { emulator, firing, rig } = await startFog();
+    emulator.arrange({
+      fate: 'requestLost',
+      matches: (block) => isPoll(block) && firing(),
+    });
+    expect(await rig.run('fog', test(1))).toMatchObject({ status: 'timeout' });
+  });
+
+  it('raises a fault while the panel is out of reach, and ends as soon as it is back', async () => {
+    const { emulator, firing, rig } = await startFog();
+    await rig.run('fog', test(2));
+    emulator.unplugged = true;
+    await pass(120_000);
+    expect(rig.eventsOf('fault')).toMatchObject([
+      { text: expect.stringContaining('may still be firing') },
+    ]);
+    emulator.unplugged = false;
+    await pass(2700);
+    expect(firing()).toBe(false);
+  });
+
+  it('ends when the panel has forgotten the login', async () => {
+    const { emulator, firing, rig } = await startFog();
+    await rig.run('fog', test(1));
+    await pass(900);
+    emulator.forgetLogin();
+    await pass(600);
+    expect(firing()).toBe(false);
+  });
+
+  it('ends when the bridge stops', async () => {
+    const { firing, rig } = await startFog();
+    await rig.run('fog', test(10));
+    await rig.stop();
+    expect(firing()).toBe(false);
+  });
+
+  it('ends at the next start after a crash, even without the data folder', async () => {
+    const { firing, rig } = await startFog();
+    await rig.run('fog', test(10));
+    rig.crash();
+    rig.checkpoint = undefined;
+    await rig.start({ settleMs: 1500 });
+    expect(firing()).toBe(false);
+  });
+
+  it('ends when the unit is disabled', async () => {
+    const { firing, rig } = await startFog();
+    await rig.run('fog', test(10));
+    await rig.run('fog', { action: 'disable', unitId: 'fog-1' });
+    expect(firing()).toBe(false);
+  });
+});
+
+describe('a fog unit', () => {
+  it('takes its state from its zones, which do not block a set', async () => {
+    const { panel, rig } = await startFog();
+    panel.setFog('fog-1', { canister: 'low', status: 'fault' });
+    await pass(2500);
+    expect(rig.status().fogUnits).toMatchObject([
+      {
+        canister: 'low',
+        fluidPct: null,
+        heaterC: null,
+        lastFault: 'Fog fault',
+        status: 'fault',
+      },
+    ]);
+    expect(rig.eventsOf('fog')).toHaveLength(1);
+    expect(await rig.run('set')).toEqual({ status: 'acked' });
+  });
+
+  it('cannot be fired as a plain output', async () => {
+    const { firing, rig } = await startFog();
+    expect(rig.status().outputs.map(({ number }) => number)).toEqual([1, 2, 3]);
+    expect(
+      await rig.run('output', { number: FIRE_OUTPUT, on: true }),
+    ).toMatchObject({ reason: 'notAllowed' });
+    expect(firing()).toBe(false);
+  });
+
+  it('cannot be fired if its settings name a zone that the panel lacks', async () => {
+    const fogUnits = [
+      { faultZone: 19, fireOutput: 1, id: 'fog-1', name: 'Fog' },
+    ];
+    const { emulator, rig } = await startEmulated({ fogUnits });
+    expect(rig.status().fogUnits).toMatchObject([
+      { lastFault: 'The panel has no zone 19', status: 'unknown' },
+    ]);
+    expect(await rig.run('fog', test(1))).toMatchObject({
+      reason: 'notAllowed',
+    });
+    expect(emulator.writes(Id.control)).toEqual([]);
+  });
+});

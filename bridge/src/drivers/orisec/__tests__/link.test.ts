@@ -1,0 +1,266 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  ANN,
+  outcomeOf,
+  pass,
+  USER_CODE as userCode,
+} from '../../__tests__/rig';
+import { Id } from '../codec/ids';
+import { STANDING_CODE } from '../emulator';
+import { parseAddress, requireLocal } from '../session/port';
+import { isPoll, startEmulated } from './emulated';
+
+const timesOf = (emulator, id) =>
+  emulator.arrivals
+    .filter(({ blocks }) =>
+      blocks.some((block) => block.id === id && block.start === 1),
+    )
+    .map(({ at }) => at);
+const gapsIn = (times) => times.slice(1).map((at, index) => at - times[index]);
+
+describe('an idle link', () => {
+  it.each(['home', 'office'])(
+    'polls the %s panel no faster than its module allows',
+    async (layout) => {
+      const { emulator } = await startEmulated({ layout });
+      await pass(10_000);
+      emulator.arrivals.length = 0;
+      await pass(120_000);
+
+      const counts = [
+        Id.flags,
+        Id.zoneStatus,
+        Id.log,
+        Id.omitRules,
+        Id.display,
+      ].map((id) => timesOf(emulator, id).length);
+      expect(counts).toEqual([60, 60, 30, 2, 0]);
+      expect(Math.min(...gapsIn(timesOf(emulator, Id.flags)))).toBeGreaterThan(
+        1500,
+      );
+      expect(
+        Math.min(...gapsIn(emulator.arrivals.map(({ at }) => at))),
+      ).toBeGreaterThanOrEqual(30);
+      expect(
+        emulator.arrivals
+          .flatMap(({ blocks }) => blocks)
+          .filter(({ data }) => data.length > 0),
+      ).toEqual([]);
+    },
+  );
+});
+
+describe('a troubled link', () => {
+  it.each([
+    { split: 'bytes' },
+    { split: 'frames' },
+    { foreignDatagrams: true },
+    { replyMs: 600 },
+  ])('sets and unsets with %j', async (quirks) => {
+    const { rig } = await startEmulated(quirks);
+    await pass(10_000);
+    expect(await rig.run('set')).toEqual({ status: 'acked' });
+    expect(await rig.run('unset', { userCode })).toEqual({ status: 'acked' });
+  });
+
+  it('asks for fewer names when their reply is too big to be sent', async () => {
+    const { rig } = await startEmulated({
+      layout: 'office',
+      maxReplyBytes: 250,
+    });
+    await pass(10_000);
+    expect(rig.zone(200).name).toBe('Stores panic');
+  });
+
+  it('works without outputs, counts or a log', async () => {
+    const { emulator, panel, rig } = await startEmulated({
+      lacks: [Id.outputs, Id.activations, Id.log],
+    });
+    expect(rig.status().capabilities.outputs).toBe(false);
+    await rig.run('set');
+    panel.setZone(4, 'active');
+    await pass(60_000);
+    expect(rig.eventsOf('alarm')).toMatchObject([
+      { text: 'Alarm in House: Landing (zone 4)' },
+    ]);
+    expect(emulator.writes(Id.login)).toHaveLength(1);
+  });
+
+  it('rides out a lost datagram, without filling the log with logins', async () => {
+    const { emulator, rig } = await startEmulated({ loginByPort: false });
+    emulator.arrange({ fate: 'replyLost', matches: isPoll });
+    await pass(20_000);
+    expect(rig.logs()).not.toContain('stopped answering');
+    expect(emulator.writes(Id.login)).toHaveLength(1);
+  });
+
+  it('never shows a late reply as the present state', async () => {
+    const { emulator, panel, rig } = await startEmulated({
+      loginByPort: false,
+    });
+    emulator.arrange({ fate: 2510, matches: isPoll });
+    await pass(2000);
+    panel.wall({ action: 'set' });
+    await pass(1600);
+    expect(rig.area().arm).toBe('set');
+  });
+
+  it('logs in again when the panel forgets the login', async () => {
+    const { emulator, panel, rig } = await startEmulated();
+    emulator.forgetLogin();
+    panel.wall({ action: 'set' });
+    await pass(2500);
+    expect(rig.area().arm).toBe('set');
+  });
+
+  it('takes silence for unknown, refuses commands, backs off, and returns with the new state', async () => {
+    const { emulator, panel, rig } = await startEmulated();
+    await rig.run('set');
+    const shown = rig.statuses.length;
+    const loginsLost = [];
+    const plugIn = emulator.arrange({
+      fate: 'requestLost',
+      matches: ({ id }) => id !== Id.login || loginsLost.push(Date.now()),
+      times: Infinity,
+    });
+    await pass(10_100);
+    expect([rig.online, rig.driver.answering(), rig.statuses.length]).toEqual([
+      false,
+      false,
+      shown,
+    ]);
+    expect(await rig.run('unset', { userCode })).toMatchObject({
+      reason: 'panelOffline',
+    });
+
+    await pass(180_000);
+    expect(gapsIn(loginsLost).slice(-7, -2)).toEqual([
+      6500, 10_500, 18_500, 32_500, 32_500,
+    ]);
+    panel.wall({ action: 'unset', areaIds: [2] });
+    plugIn();
+    await pass(35_000);
+    expect(rig.online).toBe(true);
+    expect(rig.status().areas.map(({ arm }) => arm)).toEqual(['set', 'unset']);
+  });
+
+  it('counts the panel as gone when it gives only part of its state', async () => {
+    const { emulator, rig } = await startEmulated({ layout: 'office' });
+    const matches = ({ id, start }) => id === Id.zoneStatus && start > 150;
+    emulator.arrange({ fate: 'replyLost', matches, times: Infinity });
+    await pass(30_000);
+    expect(rig.online).toBe(false);
+  });
+
+  it('takes no state from an empty reply', async () => {
+    const { emulator, rig } = await startEmulated();
+    await rig.run('set');
+    emulator.arrange({ fate: 'ignored', matches: isPoll, times: Infinity });
+    await pass(30_000);
+    expect([rig.online, rig.area().arm]).toEqual([false, 'set']);
+  });
+
+  it('picks up changed programming within the hour', async () => {
+    const { emulator, rig } = await startEmulated({ lacks: [Id.outputs] });
+    emulator.quirks.lacks = [];
+    await pass(3_610_000);
+    expect(rig.status().outputs).toHaveLength(3);
+    expect(rig.logs()).not.toContain('stopped answering');
+  });
+});
+
+describe('the standing code', () => {
+  it('is tried once if it is wrong, and the log says what to do', async () => {
+    const { emulator, rig } = await startEmulated({ code: '0000' });
+    await pass(600_000);
+    expect(emulator.writes(Id.login)).toHaveLength(1);
+    expect(rig.statuses).toEqual([]);
+    expect(rig.logs()).toContain('REMOTE_ALARM_PANEL_CODE');
+  });
+
+  it('is tried once after it has been changed at the panel', async () => {
+    const { emulator, rig } = await startEmulated({
+      users: { [STANDING_CODE]: [1, 2] },
+    });
+    emulator.quirks.users = {};
+    emulator.forgetLogin();
+    await pass(600_000);
+    expect(emulator.writes(Id.login)).toHaveLength(2);
+    expect(rig.online).toBe(false);
+  });
+});
+
+describe('keys', () => {
+  async function openKeypad() {
+    const started = await startEmulated();
+    await outcomeOf(started.rig.driver.keypad.open(ANN));
+    return started;
+  }
+
+  it('are paced', async () => {
+    const { emulator, rig } = await openKeypad();
+    await rig.type(...'1122');
+    expect(gapsIn(timesOf(emulator, Id.key))).toEqual([150, 150, 150]);
+  });
+
+  it('are not sent again after a lost reply', async () => {
+    const { emulator, panel, rig } = await openKeypad();
+    emulator.arrange({ fate: 'replyLost', matches: ({ id }) => id === Id.key });
+    expect(await rig.press('1')).toBe('lost');
+    await pass(10_000);
+    expect(panel.inspect().keys).toEqual(['1']);
+  });
+
+  it.each(['A', 'B', 'menu'])(
+    'do not include %s, whose meaning is unknown',
+    async (key) => {
+      const { emulator, rig } = await openKeypad();
+      expect(rig.status().capabilities.keypad.keys).not.toContain(key);
+      expect(await rig.press(key)).toBe('lost');
+      expect(emulator.writes(Id.key)).toEqual([]);
+    },
+  );
+
+  it('left behind in an outage are cleared before the next holder types', async () => {
+    const { emulator, rig } = await openKeypad();
+    await rig.type('1', '2');
+    emulator.unplugged = true;
+    await pass(11_000);
+    await outcomeOf(rig.driver.keypad.close());
+    emulator.unplugged = false;
+    await pass(11_000);
+    await outcomeOf(rig.driver.keypad.open(ANN));
+    expect(rig.screen()).toContain('Unset');
+  });
+
+  it('are not pressed at closing while exit time runs', async () => {
+    const { panel, rig } = await openKeypad();
+    panel.configure({ exitSeconds: 30 });
+    await rig.type(...userCode, 'yes');
+    await outcomeOf(rig.driver.keypad.close());
+    expect(panel.inspect().keys).toEqual([...userCode, 'yes']);
+  });
+});
+
+describe("the panel's address", () => {
+  it.each([
+    [' 192.168.1.50 ', { host: '192.168.1.50', port: 20_202 }],
+    ['192.168.001.050:4000', { host: '192.168.1.50', port: 4000 }],
+    ['alarm.lan:20202', { host: 'alarm.lan', port: 20_202 }],
+  ])('may be %j', (text, address) => {
+    expect(parseAddress(text)).toEqual(address);
+  });
+
+  it.each(['', 'udp://alarm', 'alarm:0', 'alarm:70000', 'alarm:port'])(
+    'may not be %j',
+    (text) => {
+      expect(() => parseAddress(text)).toThrow('HOST or HOST:PORT');
+    },
+  );
+
+  it('must be local', () => {
+    expect(() => requireLocal('192.168.1.50')).not.toThrow();
+    expect(() => requireLocal('203.0.113.9')).toThrow('not on a local network');
+  });
+});

@@ -1,0 +1,70 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { readFogUnits } from '../settingsFile';
+
+const SETTINGS =
+  'fogUnits:\n  - name: Hall fog\n    fireOutput: 4\n    faultZone: 10\n';
+
+async function read(content) {
+  const folder = await mkdtemp(join(tmpdir(), 'orisec-settings-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, 'panel.yaml'), content);
+  return readFogUnits(join(folder, 'panel.yaml'));
+}
+
+describe('the settings file', () => {
+  it.each([
+    ['as documented', SETTINGS],
+    ['from Windows', `\uFEFF${SETTINGS.replaceAll('\n', ' \r\n')}`],
+    [
+      'with a comment, a version and a blank',
+      `# Hall\nversion: 1\n${SETTINGS}    heatingZone:\n`,
+    ],
+    [
+      'with numbers as a keypad shows them',
+      SETTINGS.replace('10', '010').replace('4', '"04"'),
+    ],
+    [
+      'as JSON',
+      '{"fogUnits": [{"name": "Hall fog", "fireOutput": 4, "faultZone": 10, "heatingZone": null},]}',
+    ],
+  ])('is read %s', async (_, content) => {
+    expect(await read(content)).toEqual([
+      { faultZone: 10, fireOutput: 4, id: 'fog-1', name: 'Hall fog' },
+    ]);
+  });
+
+  it('may be empty', async () => {
+    expect(await read('# None yet\n')).toEqual([]);
+  });
+
+  it.each([
+    [
+      SETTINGS.replace('fireOutput', 'fireoutput'),
+      'fog unit 1 has no setting called "fireoutput"',
+    ],
+    [
+      SETTINGS.replace('4', '0'),
+      'fireOutput of fog unit 1 must be a whole number from 1 to 100',
+    ],
+    [
+      SETTINGS.replace('4', '4.5'),
+      'fireOutput of fog unit 1 must be a whole number',
+    ],
+    [
+      SETTINGS.replace('name: Hall fog', 'heatingZone: 9'),
+      'name of fog unit 1 is missing',
+    ],
+    [`${SETTINGS}    enableOutput: 4\n`, 'output 4 is given twice'],
+    [`${SETTINGS}    fireOutput: 5\n`, 'must be unique at line 5'],
+    [SETTINGS.replace('  -', '   '), 'fogUnits must be a list'],
+    [`version: 2\n${SETTINGS}`, 'needs a newer remote-alarm'],
+    [Buffer.from(SETTINGS, 'utf16le'), 'Save it again as UTF-8'],
+    ['#'.repeat(70_000), 'too large'],
+  ])('names mistake %#', async (content, cause) => {
+    await expect(read(content)).rejects.toThrow(cause);
+  });
+});
