@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchHousehold } from '../../../../jest/launchApp';
+
+/** By label alone, since a search by name also finds the area tiles that read "Unset". */
+export const button = (label) => screen.getByLabelText(label);
+
+/** Presses once it is enabled, and does not wait for what the press starts. */
+export async function tap(label) {
+  await waitFor(() => expect(button(label)).toBeEnabled());
+  fireEvent.press(button(label));
+}
+
+export const openSite = (name) => tap(new RegExp(`^${name},`));
+
+/** Waits until the dashboard's top card reads like this. */
+export const heroReads = (words) =>
+  waitFor(() =>
+    expect(screen.getByTestId('status-hero')).toHaveAccessibleName(words),
+  );
+
+export const liveState = (label) =>
+  heroReads(new RegExp(`^Live: ${label}, (?!.* sent…)`));
+
+/** The app at the live dashboard of one site. */
+export async function launchDashboard(options?) {
+  const household = await launchHousehold(options);
+  await openSite(household.site.name);
+  await liveState('Unset');
+  const { standIn } = household.panel;
+  return {
+    ...household,
+    /** The arm state of each area, as the panel itself has it. */
+    arms: async () => (await standIn.inspect()).areas.map(({ arm }) => arm),
+    commandsSeen: async () =>
+      (await standIn.inspect()).commands.map(({ kind }) => kind),
+    standIn,
+  };
+}
+
+/** Answers the code prompt, whose button comes last on the screen. */
+export async function enterCode(code, { action = 'Unset', save = false } = {}) {
+  fireEvent.changeText(await screen.findByLabelText('User code'), code);
+  if (save) {
+    fireEvent.press(screen.getByRole('switch', { name: /^Save the code/ }));
+  }
+  fireEvent.press(screen.getAllByLabelText(action).at(-1));
+}

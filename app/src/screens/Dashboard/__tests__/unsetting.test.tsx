@@ -1,0 +1,173 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { device } from '../../../../jest/device';
+import { press } from '../../../../jest/launchApp';
+import {
+  button,
+  enterCode,
+  heroReads,
+  launchDashboard,
+  liveState,
+  tap,
+} from './dashboard';
+
+async function launchSet({ savedCode }: { savedCode?: string } = {}) {
+  const dashboard = await launchDashboard({ userCode: '071234' });
+  const { app, site, standIn } = dashboard;
+  const { codes } = app.runtime.session;
+  if (savedCode) {
+    await codes.save(site.id, { userCode: savedCode });
+  }
+  await standIn.wall({ action: 'set' });
+  await liveState('Set');
+  return { ...dashboard, savedCode: () => codes.userCode(site.id, 'Test') };
+}
+
+const armingButtons = () =>
+  screen
+    .getAllByLabelText(/^(Unset|Full set|Part set)$/)
+    .map(({ props }) => props.accessibilityLabel);
+
+test.each([
+  ['the dashboard', ['Unset']],
+  ["an area's tile", ['Garage, Set', 'Unset Garage']],
+])('an empty or wrong code from %s leaves the site set', async (_, path) => {
+  const { arms, commandsSeen, savedCode } = await launchSet();
+  for (const name of path) {
+    await tap(name);
+  }
+
+  await enterCode('');
+  await screen.findByText('User code must be 4 to 6 digits');
+  expect(await commandsSeen()).toEqual([]);
+
+  await enterCode('71234', { save: true });
+  await screen.findByText('The panel did not accept that code');
+  expect(await arms()).toEqual(['set', 'set']);
+  expect(await savedCode()).toBeUndefined();
+});
+
+test('a typed code is saved only when asked to be, and never enters the store', async () => {
+  const { app, savedCode, standIn } = await launchSet();
+  const seen = [];
+  app.runtime.listen({
+    effect: (action) => void seen.push(action, app.state()),
+    predicate: () => true,
+  });
+
+  await tap('Unset');
+  await enterCode(' 071 234 ');
+  await liveState('Unset');
+  expect(await savedCode()).toBeUndefined();
+
+  await standIn.wall({ action: 'set' });
+  await liveState('Set');
+  await tap('Unset');
+  await enterCode('071234', { save: true });
+  await liveState('Unset');
+  await waitFor(async () => expect(await savedCode()).toBe('071234'));
+
+  await standIn.wall({ action: 'set' });
+  await liveState('Set');
+  await tap('Unset');
+  await liveState('Unset');
+  await app.runtime.persistor.flush();
+  expect(JSON.stringify([seen, [...device.storage.rows]])).not.toMatch(
+    /\b071234\b/,
+  );
+});
+
+test('an out-of-date saved code is tried once, and replaced only by one that works', async () => {
+  const { commandsSeen, savedCode, standIn } = await launchSet({
+    savedCode: '071234',
+  });
+  await standIn.configure({ userCode: '5555' });
+  await standIn.setZone(4, 'open');
+  await liveState('Alarm');
+
+  await tap('Unset');
+  await screen.findByText(/no longer accepts the saved code/);
+  expect(await commandsSeen()).toEqual(['unset']);
+
+  await enterCode('4444');
+  await screen.findByText('The panel did not accept that code');
+  expect(await savedCode()).toBeUndefined();
+
+  await enterCode('5555');
+  await liveState('Unset');
+  await waitFor(async () => expect(await savedCode()).toBe('5555'));
+});
+
+test('an alarm puts Unset first, where it stays a moment, and then asks for a reset', async () => {
+  const { app, standIn } = await launchSet({ savedCode: '071234' });
+  expect(armingButtons()).toEqual(['Full set', 'Part set', 'Unset']);
+
+  await standIn.setZone(4, 'open');
+  await heroReads(/^Live: Alarm, House: .*Landing/);
+  expect(screen.getByTestId('status-hero')).toHaveStyle({
+    backgroundColor: '#CA1835',
+  });
+  expect(armingButtons()[0]).toBe('Unset');
+
+  await tap('Unset');
+  await liveState('Unset');
+  expect(armingButtons()[0]).toBe('Unset');
+  await app.advance(5000);
+  expect(armingButtons()[0]).toBe('Full set');
+
+  await tap('Reset');
+  await waitFor(() =>
+    expect(screen.queryByText('Reset needed')).not.toBeOnTheScreen(),
+  );
+});
+
+test('the entry time counts down with Unset at hand', async () => {
+  const { standIn } = await launchSet({ savedCode: '071234' });
+
+  await standIn.setZone(1, 'open');
+  await heroReads(/^Live: Entry time, Unset now\. \d+ s left/);
+
+  await tap('Unset');
+  await liveState('Unset');
+});
+
+test.each(['connected', 'disconnected'])(
+  'an alarm unset at the wall clears while the app is %s',
+  async (link) => {
+    const { app, standIn, world } = await launchSet();
+    await standIn.setZone(4, 'open');
+    await liveState('Alarm');
+
+    if (link === 'disconnected') {
+      await world.link.cut();
+      await heroReads(/^Last known: Alarm, as of/);
+    }
+    await standIn.wall({ action: 'unset' });
+    await world.link.restore();
+    await act(app.runtime.link.refresh);
+
+    await liveState('Unset');
+    expect(button('Full set')).toBeEnabled();
+    await screen.findByRole('button', { name: /^Notifications, \d+ unread/ });
+    await press('Events');
+    await screen.findAllByText(/^Alarm in House/);
+  },
+);
+
+test('the deadline of an unset starts after the check that releases its code', async () => {
+  const { app } = await launchSet();
+  let release;
+  jest
+    .spyOn(app.runtime.session.codes, 'userCode')
+    .mockReturnValue(new Promise((resolve) => (release = resolve)));
+
+  await tap('Unset');
+  await app.advance(20_000);
+  act(() => {
+    device.appState.set('background');
+    device.appState.set('active');
+    release('071234');
+  });
+
+  await liveState('Unset');
+});

@@ -1,0 +1,108 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Socket } from 'socket.io-client';
+
+import {
+  selectSite,
+  selectZone,
+  selectZones,
+  siteReceived,
+  zonePushed,
+} from '@/store/reducers/sites';
+
+import { device } from '../../../jest/device';
+import {
+  launchDashboard,
+  liveState,
+} from '../../screens/Dashboard/__tests__/dashboard';
+
+async function launchWithZones(options?) {
+  const dashboard = await launchDashboard(options);
+  const { app, site } = dashboard;
+  const zones = () => selectZones(app.state(), site.id);
+  await waitFor(() => expect(zones()).not.toHaveLength(0));
+  return {
+    ...dashboard,
+    held: () => selectSite(app.state(), site.id),
+    zone: (number) => selectZone(app.state(), site.id, number),
+    zones,
+  };
+}
+
+test("one zone's change leaves the other 199 untouched", async () => {
+  const { standIn, zone, zones } = await launchWithZones({ layout: 'office' });
+  const before = zones();
+
+  await standIn.setZone(17, 'open');
+  await waitFor(() => expect(zone(17).state).toBe('open'));
+
+  expect(zones()).toHaveLength(200);
+  expect(zones().filter((each) => !before.includes(each))).toEqual([zone(17)]);
+});
+
+test('pushes that were swallowed are fetched after the next pulse', async () => {
+  const { app, standIn, zone } = await launchWithZones();
+  const swallow = jest.spyOn(Socket.prototype, 'emitEvent').mockReturnValue();
+  await standIn.wall({ action: 'partSet', level: 'A' });
+  await standIn.setZone(2, 'open');
+  await waitFor(() =>
+    expect(swallow.mock.calls.map(([[name]]) => name)).toEqual(
+      expect.arrayContaining(['site:status', 'zone:state']),
+    ),
+  );
+  swallow.mockRestore();
+
+  await app.advance(10_000);
+
+  await liveState('Part set A');
+  await waitFor(() => expect(zone(2).state).toBe('open'));
+});
+
+test('an older reply cannot undo a push, yet a relay restored to lower versions is followed', async () => {
+  const { app, held, zone } = await launchWithZones();
+  const { dispatch } = app.runtime.store;
+  act(() => {
+    dispatch(siteReceived({ ...held(), state: 'set', version: 1e12 }));
+    dispatch(zonePushed({ ...zone(3), state: 'open', version: 1e12 }));
+  });
+
+  await act(app.runtime.link.refresh);
+  expect(held().state).toBe('set');
+
+  act(() => {
+    device.appState.set('background');
+    device.appState.set('active');
+  });
+  await liveState('Unset');
+  await waitFor(() => expect(zone(3).state).toBe('closed'));
+});
+
+test('the link returns by itself after a long outage, with a fresh token', async () => {
+  const { app, standIn, world } = await launchDashboard();
+  await world.link.cut();
+  await screen.findByText('Relay not reachable');
+
+  await standIn.wall({ action: 'set' });
+  await world.advance(16 * 60_000);
+  await app.advance(60_000);
+  await world.link.restore();
+  await app.advance(30_000);
+
+  await liveState('Set');
+  expect(await world.link.requests()).toContain('POST /auth/refresh');
+});
+
+test('a launch reads no zones, and storage that is full or damaged never costs the site list', async () => {
+  const { app, site, world } = await launchWithZones({ layout: 'office' });
+  const detailKey = `siteDetail:${site.id}`;
+  await waitFor(() => expect(device.storage.rows.has(detailKey)).toBe(true));
+  await world.link.cut();
+
+  const second = await app.relaunch();
+  await screen.findByRole('button', { name: /^Home, Last known: Unset/ });
+  expect(second.state().sites.details).toEqual({});
+
+  device.storage.corrupt(/siteDetail/);
+  device.storage.setFaults({ failWrites: /./ });
+  await second.relaunch();
+  await screen.findByRole('button', { name: /^Home, Last known: Unset/ });
+});
