@@ -8,7 +8,7 @@ import {
   eventually,
 } from './checks';
 import { dice } from './dice';
-import { inflictFaults } from './faults';
+import { changeUnseen, inflictFaults } from './faults';
 import { startSystem } from './system';
 import { startTraffic } from './traffic';
 
@@ -43,6 +43,7 @@ test(`nothing is lost, repeated or late under ${FAULTS} faults from seed ${SEED}
       )),
     );
     await stopTraffic();
+    await changeUnseen(system);
 
     const broken = await eventually(async () => [
       ...(await checkOutcomes(system, sent.slice(sentBefore), outcomes)),

@@ -4,6 +4,7 @@ import type { Site, System } from './system';
 
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { WALL_USER } from '@remote-alarm/bridge';
 import { until } from '@remote-alarm/testkit';
 
 type Fault = { kind: string; run(): Promise<void> };
@@ -39,7 +40,13 @@ function kill(
 }
 
 function spoil(name: string, link: Site['link'], roll: Dice): Fault {
-  const kind = roll.pick(['cut', 'delay', 'stall', 'stall', 'stall then cut']);
+  const kind = roll.pick([
+    'cut',
+    'delay',
+    'stall',
+    'stall then cut',
+    'lose replies on',
+  ]);
   const direction = roll.pick(['fromRelay', 'toRelay', undefined] as const);
   const only =
     name === 'bridge'
@@ -57,11 +64,13 @@ function spoil(name: string, link: Site['link'], roll: Dice): Fault {
         link.cut({ only });
       } else if (kind === 'delay') {
         link.delay(delayMs);
+      } else if (kind === 'lose replies on') {
+        link.stall({ direction: 'fromRelay', only });
       } else {
         link.stall({ direction, only });
       }
       await sleep(lastsMs);
-      if (kind === 'stall then cut') {
+      if (kind === 'stall then cut' || kind === 'lose replies on') {
         link.cut({ only });
       }
       link.restore();
@@ -95,4 +104,20 @@ export async function inflictFaults(system: System, count: number, roll: Dice) {
   await Promise.all(running.values());
   await until(relay.port, `the relay to return ${relay.troubles}`);
   return kinds;
+}
+
+/** Hides a last change from the app, so that no later push can put it right by luck. */
+export async function changeUnseen({ appLink, script, sites }: System) {
+  const [{ id, standIn }] = sites;
+  const { number, on } = standIn.status.outputs[0];
+  appLink.stall({ direction: 'fromRelay', only: 'socket' });
+  standIn.switchOutput(number, !on, WALL_USER);
+  await until(
+    async () =>
+      (await script.site(id)).outputs[0].on === standIn.status.outputs[0].on,
+    'the relay to hear of the last change',
+    60_000,
+  );
+  appLink.cut({ only: 'socket' });
+  appLink.restore();
 }
