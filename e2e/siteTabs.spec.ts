@@ -1,4 +1,12 @@
-import { appUrl, button, expect, signIn, test, text } from './support/fixtures';
+import {
+  appUrl,
+  button,
+  expect,
+  signIn,
+  SMALL_PHONE,
+  test,
+  text,
+} from './support/fixtures';
 
 async function openTab(page, world, tab) {
   const household = await world.household();
@@ -111,4 +119,45 @@ test('a missing canister disables the fire test and says so; a double click fire
   await button(page, 'Fire for 3 s').dblclick();
   await expect(page.getByTestId('toast')).toContainText('firing for 3 s');
   expect(standIn.inspect().commands).toEqual([{ kind: 'fog' }]);
+});
+
+test('the second half of a double tap neither confirms a dialog nor falls through it', async ({
+  page,
+  world,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  const { standIn } = await openTab(page, world, 'Fog');
+  const disable = await button(page, /^Disable/).boundingBox();
+  // Time stands still, so that the taps are a double tap however slow this machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  const tap = ({ height, width, x, y }) =>
+    page.mouse.click(x + width / 2, y + height / 2);
+
+  await button(page, /^Fire test/).dispatchEvent('click');
+  const confirm = await button(page, 'Fire for 3 s').boundingBox();
+  await tap(confirm);
+  await page.clock.runFor(500);
+  await expect(button(page, 'Fire for 3 s')).toBeAttached();
+
+  await tap(confirm);
+  await tap(disable);
+  await page.clock.resume();
+  await expect(page.getByTestId('toast')).toContainText('firing for 3 s');
+  expect(standIn.inspect().commands).toEqual([{ kind: 'fog' }]);
+});
+
+test('the Tab key never reaches the controls of a tab that is out of sight', async ({
+  page,
+  world,
+}) => {
+  await openTab(page, world, 'Outputs');
+  await expect(page.getByRole('switch', { name: 'Gate' })).toBeEnabled();
+  const reached = new Set();
+  for (let presses = 0; presses < 20; presses += 1) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate('document.activeElement.ariaLabel'));
+  }
+  expect(reached).toContain('Gate');
+  expect(reached).not.toContain('Full set');
 });

@@ -13,11 +13,11 @@ export default function OutputRow({ blocked, output }: Props) {
   const { asked, switchTo } = useOutputSwitch(output);
   const pending = asked !== undefined;
   const reported = output.on ? 'On' : 'Off';
-  const position = pending ? `Switching ${asked ? 'on' : 'off'}…` : reported;
+  const switching = `Switching ${asked ? 'on' : 'off'}…`;
 
   return (
     <FeedRow
-      detail={`Output ${output.number} · ${position}`}
+      detail={pending ? switching : `Output ${output.number} · ${reported}`}
       icon={output.on ? Power : PowerOff}
       title={output.name}
       tone={output.on && !blocked ? 'primary' : 'offline'}

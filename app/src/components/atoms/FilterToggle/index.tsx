@@ -9,6 +9,8 @@ import Glyph from '../Glyph';
 import Tappable from '../Tappable';
 
 type Props = {
+  /** Follows the label, and stays in view when a long one is cut short. */
+  count?: number;
   label: string;
   onPress: () => void;
   /** `checkbox` where several may be on; `radio` or `tab` where one is. */
@@ -18,6 +20,7 @@ type Props = {
 };
 
 export default function FilterToggle({
+  count = 0,
   label,
   onPress,
   role = 'checkbox',
@@ -45,9 +48,19 @@ export default function FilterToggle({
         ]}
       >
         {selected && <Glyph color={ink} icon={Check} size={16} />}
-        <AppText color={ink} numberOfLines={1} variant="label">
+        <AppText
+          color={ink}
+          numberOfLines={1}
+          style={styles.label}
+          variant="label"
+        >
           {label}
         </AppText>
+        {count > 0 && (
+          <AppText color={ink} variant="rowTitle">
+            {count}
+          </AppText>
+        )}
       </View>
     </Tappable>
   );
@@ -63,5 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 7,
   },
+  label: { maxWidth: 180 },
   target: { borderRadius: RADIUS.round, justifyContent: 'center' },
 });

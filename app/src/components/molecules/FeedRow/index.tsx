@@ -14,7 +14,7 @@ type Props = {
   /** All that the row shows, as the screen reader should say it. */
   label?: string;
   onPress?: () => void;
-  /** A StateTag: at the right, or under the words where there is no room. */
+  /** A StateTag. Where there is no room for both, the icon gives way to it. */
   tag?: ReactNode;
   time?: string;
   title: string;
@@ -37,7 +37,7 @@ export default function FeedRow({
   const spoken = label ?? [title, detail, time].filter(Boolean).join(', ');
   return (
     <Card label={spoken} onPress={onPress} style={styles.row}>
-      <IconDisc icon={icon} tone={tone} />
+      {!(isNarrow && tag) && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText variant="rowTitle">{title}</AppText>
         {Boolean(detail) && (
@@ -50,9 +50,8 @@ export default function FeedRow({
             {time}
           </AppText>
         )}
-        {isNarrow && tag}
       </View>
-      {!isNarrow && tag}
+      {tag}
       {trailing}
     </Card>
   );

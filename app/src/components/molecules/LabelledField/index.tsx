@@ -31,6 +31,7 @@ export default function LabelledField({
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const readOnly = rest.editable === false;
   const calmEdge = focused ? palette.primary : palette.outline;
   const edge = error ? palette.alarm : calmEdge;
 
@@ -42,6 +43,10 @@ export default function LabelledField({
           styles.box,
           { borderColor: edge, outlineColor: edge },
           focused && styles.focused,
+          readOnly && {
+            backgroundColor: palette.background,
+            borderColor: palette.hairline,
+          },
         ]}
       >
         <TextInput
@@ -65,7 +70,7 @@ export default function LabelledField({
           secureTextEntry={secret && !revealed}
           style={[
             styles.input,
-            { color: rest.editable === false ? palette.muted : palette.text },
+            { color: readOnly ? palette.muted : palette.text },
           ]}
         />
         {secret && (

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCRIM, SPACE } from '@/assets/theme';
 import { AppText, Card, IconDisc } from '@/components/atoms';
+import { useBreakpoint } from '@/hooks/theme';
 
 import PrivacyCover from '../PrivacyCover';
 import ToastHost from '../ToastHost';
@@ -31,7 +32,7 @@ type Props = {
   visible?: boolean;
 };
 
-/** It closes at once, with no fade, so that a second tap finds no button to land on. */
+/** It closes at once, with no fade, because iOS cannot open a modal while another is closing. */
 export default function Dialog({
   actions,
   children,
@@ -43,6 +44,7 @@ export default function Dialog({
   visible = true,
 }: Props) {
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useBreakpoint();
   // The modal takes 0 to mean its default.
   const fadeMs = useReducedMotion() ? 1 : 200;
 
@@ -79,7 +81,9 @@ export default function Dialog({
             keyboardShouldPersistTaps="handled"
           >
             <View style={styles.heading}>
-              {icon && <IconDisc icon={icon} size={56} tone={tone} />}
+              {icon && !isNarrow && (
+                <IconDisc icon={icon} size={56} tone={tone} />
+              )}
               <AppText centered role="heading" variant="dialogTitle">
                 {title}
               </AppText>
@@ -104,9 +108,14 @@ export default function Dialog({
 const INSET = 20;
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACE.row, paddingBottom: INSET, paddingHorizontal: INSET },
+  actions: { gap: SPACE.row, padding: INSET, paddingTop: SPACE.row },
   card: { flexShrink: 1, gap: 0, maxWidth: 400, padding: 0, width: '100%' },
-  content: { gap: SPACE.gutter, padding: INSET, paddingTop: 24 },
+  content: {
+    gap: SPACE.gutter,
+    padding: INSET,
+    paddingBottom: SPACE.row,
+    paddingTop: 24,
+  },
   heading: { alignItems: 'center', gap: SPACE.row },
   modal: { margin: 0 },
   stage: {

@@ -6,9 +6,10 @@ import { useStore } from 'react-redux';
 import { toastStage } from '@/services/toast';
 import { selectIsUnlocked } from '@/store/reducers/session';
 
+import TapShield from './TapShield';
 import ToastFlash from './ToastFlash';
 
-/** Draws the current toast if no dialog has put a host of its own above this one. */
+/** The top layer of the app or of a dialog. Only the uppermost one draws anything. */
 export default function ToastHost() {
   const id = useId();
   const store = useStore<RootState>();
@@ -31,7 +32,13 @@ export default function ToastHost() {
     });
   }, [store]);
 
-  return showing && hosts.at(-1) === id ? (
-    <ToastFlash key={showing.id} toast={showing} />
-  ) : null;
+  return (
+    hosts.at(-1) === id && (
+      <>
+        {/* A dialog has just opened or closed, so the rest of a double tap would hit another button. */}
+        <TapShield />
+        {showing && <ToastFlash key={showing.id} toast={showing} />}
+      </>
+    )
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Help } from '@/components/organisms';
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
@@ -51,10 +52,13 @@ export default function ScreenFrame({
 }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const inFront = useIsFocused();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
     <View
+      // In a browser a hidden tab stays in the page, where the keyboard could press its buttons.
+      {...{ inert: !inFront }}
       style={[
         styles.fill,
         {

@@ -15,7 +15,7 @@ it('waits in between until the panel acknowledges, then reads on', async () => {
   await panel.link.stall();
   await choose('switch', 'Garden lights');
   await findSwitch('Garden lights', { busy: true, checked: false });
-  expect(screen.getByText('Output 2 · Switching on…')).toBeOnTheScreen();
+  expect(screen.getByText('Switching on…')).toBeOnTheScreen();
 
   await panel.link.restore();
   await findSwitch('Garden lights', { busy: false, checked: true });
