@@ -3,7 +3,11 @@ import type { Namespace, Socket } from 'socket.io';
 import type { Context } from './context';
 import type { Links } from './links/links';
 
-import { BRIDGE_PROTOCOL, bridgeAuthSchema } from '@remote-alarm/protocol';
+import {
+  BRIDGE_PROTOCOL,
+  bridgeAuthSchema,
+  MAX_EVENTS_PER_REPORT,
+} from '@remote-alarm/protocol';
 
 import { closeKeypad, countKeypadCode, showDisplay } from './keypad/fromBridge';
 import { Link } from './links/link';
@@ -30,6 +34,14 @@ const TOO_FAST: Receipt = {
 interface Enrolment {
   panelId: string;
   secretHash: string;
+}
+
+/** A report counts as one message for every ten of its events. */
+function costOf(message: unknown) {
+  const events = (message as null | undefined | { events?: unknown })?.events;
+  return Array.isArray(events)
+    ? Math.max(1, Math.min(events.length, MAX_EVENTS_PER_REPORT) / 10)
+    : 1;
 }
 
 async function authenticate(
@@ -95,7 +107,7 @@ export function serveBridges(
     const reply = replyOf(args);
     const maxWaiting = event === 'report' ? MAX_WAITING_REPORTS : MAX_WAITING;
     if (
-      !link.allowance.take(clock.monotonic()) ||
+      !link.allowance.take(clock.monotonic(), costOf(message)) ||
       link.turns.waiting >= maxWaiting
     ) {
       return event === 'report' ? reply(TOO_FAST) : link.hangUp();

@@ -36,6 +36,11 @@ export async function openNode({
   log,
   onClose,
 }: Options) {
+  // The folder is taken before the store is opened, so that no running relay's store is migrated.
+  const place = 'dataDir' in location ? standAlone(location.dataDir) : location;
+  if ('leave' in place) {
+    onClose(() => place.leave());
+  }
   const store = await openStore(location);
   onClose(() => store.close());
 
@@ -51,10 +56,12 @@ export async function openNode({
   onClose(() => notices.stop());
 
   const cluster =
-    'dataDir' in location
-      ? standAlone(location.dataDir)
-      : await joinCluster({ ...location, deliver, io, keys, log, store });
-  onClose(() => cluster.leave());
+    'leave' in place
+      ? place
+      : await joinCluster({ ...place, deliver, io, keys, log, store });
+  if (cluster !== place) {
+    onClose(() => cluster.leave());
+  }
 
   const isForOwnLink = (delivery: Delivery) =>
     'linkId' in delivery && recipients.bridges.sockets.has(delivery.linkId);

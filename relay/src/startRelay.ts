@@ -15,6 +15,7 @@ import { serveBridges } from './bridgeSockets';
 import { deriveKeys } from './cluster/keys';
 import { timeOutCommands } from './commands/outcomes';
 import { commandRoutes } from './commands/routes';
+import { packWrites } from './delivery/packedWrites';
 import { eventRoutes } from './events/routes';
 import { createListener, listen } from './http/listener';
 import { serveHttp } from './http/server';
@@ -121,7 +122,7 @@ async function assemble(
     webRoot,
   });
 
-  io.attach(listener);
+  packWrites(io.attach(listener));
   const links = new Links(context);
   serveBridges(context, bridges, links, cluster.nodeId);
   const phoneSockets = servePhones(context, phones, notices);

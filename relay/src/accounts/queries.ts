@@ -97,3 +97,12 @@ export const trimTokens = query(
       .where('issuedAt', '<', oldestKept);
   },
 );
+
+export const deleteOldSessionTokens = query(
+  (db, { cutoff, signInId }: { cutoff: number; signInId: string }) =>
+    db
+      .deleteFrom('tokens')
+      .where('signInId', '=', signInId)
+      .where('scope', '=', 'session')
+      .where('issuedAt', '<', cutoff),
+);

@@ -10,7 +10,12 @@ import {
 
 import { RelayFailure, SIGNED_OUT } from '../shared/failures';
 import { digest, randomSecret } from '../shared/secrets';
-import { insertToken, selectToken, trimTokens } from './queries';
+import {
+  deleteOldSessionTokens,
+  insertToken,
+  selectToken,
+  trimTokens,
+} from './queries';
 
 /** Earlier tokens stay good, so that a renewal never breaks a call on its way. */
 const EARLIER_TOKENS_KEPT = 50;
@@ -41,6 +46,10 @@ export async function issueToken(
     hash: digest(token),
     issuedAt: now,
     scope,
+    signInId,
+  });
+  await deleteOldSessionTokens(sql, {
+    cutoff: now - SESSION_TOKEN_MS,
     signInId,
   });
   await trimTokens(sql, { keep: EARLIER_TOKENS_KEPT, scope, signInId });

@@ -33,4 +33,4 @@ export type Api = FastifyInstance<
 
 export const idParams = z.object({ id: idSchema });
 
-export const NO_CONTENT = { 204: z.void().describe('Done') };
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };

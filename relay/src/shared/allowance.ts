@@ -10,14 +10,14 @@ export class Allowance {
     this.#perSecond = perSecond;
   }
 
-  take(monotonic: number) {
+  take(monotonic: number, cost = 1) {
     const earned = ((monotonic - this.#spentAt) * this.#perSecond) / 1000;
     this.#spent = Math.max(0, this.#spent - earned);
     this.#spentAt = monotonic;
-    if (this.#spent + 1 > this.#perSecond * BURST_SECONDS) {
+    if (this.#spent + cost > this.#perSecond * BURST_SECONDS) {
       return false;
     }
-    this.#spent += 1;
+    this.#spent += cost;
     return true;
   }
 }
