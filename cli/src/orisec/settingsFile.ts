@@ -49,15 +49,17 @@ const unitSchema = settingsOf({
   faultZone: zone,
   fireOutput: numberUpTo(MAX_OUTPUTS),
   heatingZone: zone,
-  name: z.string('is missing').pipe(nameSchema),
+  name: z.string('is missing').trim().min(1, 'is missing').pipe(nameSchema),
 });
 
 const fileSchema = settingsOf({
-  fogUnits: blankAsAbsent(
-    z
-      .array(unitSchema, 'must be a list, with a dash before each unit')
-      .max(MAX_FOG_UNITS, `may hold at most ${MAX_FOG_UNITS} units`),
-  ),
+  // Required: a file emptied by accident would turn each fire output into a plain switch.
+  fogUnits: z
+    .array(
+      unitSchema,
+      'must be a list, with a dash before each unit, or [] for none',
+    )
+    .max(MAX_FOG_UNITS, `may hold at most ${MAX_FOG_UNITS} units`),
   version: blankAsAbsent(
     z.literal(
       String(VERSION),
@@ -77,7 +79,11 @@ function parseFogUnits(bytes: Buffer): FogWiring[] {
   if (bytes.length > MAX_FILE_BYTES) {
     throw new Error('it is too large to be a settings file');
   }
-  const text = bytes.toString();
+  // Text copied from a web page brings no-break spaces.
+  const text = bytes
+    .toString()
+    .replaceAll(/\r\n?/g, '\n')
+    .replaceAll('\u00A0', ' ');
   if (/[\0\uFFFD]/.test(text)) {
     throw new Error('it is not UTF-8 text. Save it again as UTF-8');
   }
@@ -92,7 +98,7 @@ function parseFogUnits(bytes: Buffer): FogWiring[] {
     throw new Error(`${placeOf(issue?.path ?? [])} ${issue?.message}`);
   }
 
-  const units = data.fogUnits ?? [];
+  const units = data.fogUnits;
   const outputs = units.flatMap((unit) =>
     FOG_OUTPUT_FIELDS.flatMap((field) => unit[field] ?? []),
   );

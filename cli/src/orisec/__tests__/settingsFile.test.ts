@@ -18,6 +18,10 @@ async function read(content) {
 describe('the settings file', () => {
   it.each([
     ['as documented', SETTINGS],
+    [
+      'copied from a web page',
+      SETTINGS.replaceAll(' ', '\u00A0').replaceAll('\n', '\r'),
+    ],
     ['from Windows', `\uFEFF${SETTINGS.replaceAll('\n', ' \r\n')}`],
     [
       'with a comment, a version and a blank',
@@ -37,8 +41,9 @@ describe('the settings file', () => {
     ]);
   });
 
-  it('may be empty', async () => {
-    expect(await read('# None yet\n')).toEqual([]);
+  it('may list no units, but may not be empty', async () => {
+    expect(await read('fogUnits: []')).toEqual([]);
+    await expect(read('')).rejects.toThrow('fogUnits must be a list');
   });
 
   it.each([
