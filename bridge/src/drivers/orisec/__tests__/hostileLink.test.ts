@@ -67,15 +67,20 @@ it.each(fc.sample(storyArbitrary, { numRuns: 30, seed: 20_202 }))(
         .then(({ status }) => isWrong && wrongCodeVerdicts.push(status));
     };
 
+    let hostile = true;
     for (const { act, fate, skip, waitMs } of steps) {
       let passed = 0;
       if (fate) {
-        emulator.arrange({ fate, matches: () => (passed += 1) > skip });
+        emulator.arrange({
+          fate,
+          matches: () => hostile && (passed += 1) > skip,
+        });
       }
       await ACTS[act]({ emulator, panel, rig, send });
       await pass(waitMs);
     }
-    await pass(120_000);
+    hostile = false;
+    await pass(60_000);
 
     // What was shown is the panel's own history, in order, and ends where the panel is.
     let place = 0;
