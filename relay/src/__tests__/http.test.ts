@@ -176,3 +176,25 @@ test('requests and sockets work over TLS', async () => {
     error: 'sessionExpired',
   });
 });
+
+test.each([[['polling']], [['polling', 'websocket']]])(
+  'a client that connects by %j hears its pushes',
+  async (transports) => {
+    const world = await testWorld();
+    const { phone, site } = await world.household();
+    const client = await dial(
+      world.url,
+      { token: phone.tokens.token },
+      { transports },
+    );
+    await expect
+      .poll(() => client.socket.io.engine.transport.name)
+      .toBe(transports.at(-1));
+
+    await phone.command(site.id, 'set');
+
+    await expect
+      .poll(() => client.received('command:ack'))
+      .toMatchObject([{ status: 'acked' }]);
+  },
+);
