@@ -19,6 +19,8 @@ const APP_CLOCK_ERROR_MS = 1000;
 const REFUSED_BY_PANEL = new Set(['panelRefused', 'superseded', 'zonesOpen']);
 /** Longer than the slowest recovery: a timeout, the app's backoff, then its pulse. */
 const RECOVERY_MS = 60_000;
+/** A check makes hundreds of requests, and must stay inside the relay's rate limit. */
+const RECHECK_MS = 3000;
 
 /** Runs a check until it finds nothing, or the system has had its time to recover. */
 export async function eventually(check: () => Promise<string[]>) {
@@ -28,7 +30,7 @@ export async function eventually(check: () => Promise<string[]>) {
     if (broken.length === 0 || Date.now() > giveUpAt) {
       return broken;
     }
-    await sleep(500);
+    await sleep(RECHECK_MS);
   }
 }
 
@@ -65,7 +67,7 @@ export async function checkOutcomes(
       `/sites/${site.id}/commands/${id}`,
     );
     const told = pushes.filter((push) => push.id === id);
-    if (status !== 200) {
+    if (status === 404) {
       if (accepted || told.length > 0 || appOutcome?.status === 'acked') {
         broken.push(`Command ${id} was accepted and then forgotten`);
       }
