@@ -32,14 +32,12 @@ export async function addAuthenticator(page: Page, { prf = true } = {}) {
         authenticatorId,
         enabled,
       }),
-    /** After three refusals Chromium's authenticator stays blocked, whatever is set here. */
+    /** Once it has refused somebody, Chromium's authenticator stays blocked for good. */
     recognise: (isUserVerified: boolean) =>
       devTools.send('WebAuthn.setUserVerified', {
         authenticatorId,
         isUserVerified,
       }),
-    remove: () =>
-      devTools.send('WebAuthn.removeVirtualAuthenticator', { authenticatorId }),
   };
 }
 

@@ -4,6 +4,7 @@ import { useBiometricName } from '@/hooks/session/useBiometricName';
 import { useEnrolment } from '@/hooks/session/useEnrolment';
 import { useRuntime } from '@/runtime/context';
 
+import OtherWay from './OtherWay';
 import StepHeading from './StepHeading';
 
 export default function OfferStep() {
@@ -19,12 +20,10 @@ export default function OfferStep() {
         title={`Unlock with ${name}?`}
       />
       <ActionButton busy={enrolling} label="Turn on" onPress={enrol} />
-      <ActionButton
-        compact
+      <OtherWay
         disabled={enrolling}
         label="Not now"
         onPress={() => reportingFailure('Signed in for now', lock.turnOff())}
-        variant="quiet"
       />
     </>
   );

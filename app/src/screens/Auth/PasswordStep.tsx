@@ -9,6 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectBiometricsOn, selectGate } from '@/store/reducers/session';
 import { mayRead } from '@/store/reducers/session/gate';
 
+import OtherWay from './OtherWay';
 import { PASSWORD_REASONS } from './reasons';
 import StepHeading from './StepHeading';
 
@@ -74,13 +75,11 @@ export default function PasswordStep() {
       )}
       <ActionButton busy={busy} label="Sign in" onPress={submit} />
       {biometricsOn && mayRead(gate) && reason !== 'notEnrolled' && (
-        <ActionButton
-          compact
+        <OtherWay
           disabled={busy}
           icon={icon}
           label={`Unlock with ${name}`}
           onPress={session.unlock}
-          variant="quiet"
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectGate, selectUser } from '@/store/reducers/session';
 import { MAX_FAILURES } from '@/store/reducers/session/gate';
 
+import OtherWay from './OtherWay';
 import StepHeading from './StepHeading';
 
 const triesLeft = (count: number) =>
@@ -24,7 +25,7 @@ export default function UnlockStep() {
 
   useEffect(() => {
     if (warning) {
-      announce(`Not recognised. ${warning}`);
+      announce(`Not unlocked. ${warning}`);
     }
   }, [warning]);
 
@@ -41,19 +42,14 @@ export default function UnlockStep() {
           </Throb>
         }
         message={warning ?? user?.email}
-        title={warning ? 'Not recognised' : 'Welcome back'}
+        title={warning ? 'Not unlocked' : 'Welcome back'}
       />
       <ActionButton
         busy={prompting}
         label={`Unlock with ${name}`}
         onPress={session.unlock}
       />
-      <ActionButton
-        compact
-        label="Use password"
-        onPress={session.choosePassword}
-        variant="quiet"
-      />
+      <OtherWay label="Use password" onPress={session.choosePassword} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Phase } from '@/store/reducers/session/gate';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/assets/theme';
 import { Card, Entrance } from '@/components/atoms';
@@ -14,6 +14,8 @@ import { help } from './help';
 import OfferStep from './OfferStep';
 import PasswordStep from './PasswordStep';
 import UnlockStep from './UnlockStep';
+
+const ROOMY_HEIGHT = 800;
 
 const STEPS = { offer: OfferStep, password: PasswordStep, unlock: UnlockStep };
 
@@ -29,6 +31,7 @@ export default function SignInScreen() {
   const { phase } = useAppSelector(selectGate);
   const biometricsOn = useAppSelector(selectBiometricsOn);
   const { isNarrow } = useBreakpoint();
+  const { height } = useWindowDimensions();
   const step = STEP_OF[phase];
   // Without biometrics the keystore answers at once, so there is nothing to ask.
   const Step = step && (step !== 'unlock' || biometricsOn) && STEPS[step];
@@ -36,7 +39,7 @@ export default function SignInScreen() {
   return (
     <ScreenFrame banners={false} centered help={help} title="">
       <View style={styles.column}>
-        <Wordmark />
+        <Wordmark compact={height < ROOMY_HEIGHT || phase === 'password'} />
         {Step && (
           <Card style={[styles.card, isNarrow && styles.narrowCard]}>
             <Entrance key={step} style={styles.step}>

@@ -40,7 +40,7 @@ export const PASSWORD_REASONS: Record<
     title: 'The sensor is not available',
   },
   tooManyFailures: {
-    message: 'Enter your password to unlock.',
-    title: 'Not recognised three times',
+    message: 'Only your password will do now.',
+    title: 'Three checks have failed',
   },
 };

@@ -44,7 +44,7 @@ export default function DevicesScreen({
       {chosen && (
         <ConfirmDialog
           busy={signingOut}
-          confirmLabel="Sign out"
+          confirmLabel="Sign it out"
           danger
           icon={LogOut}
           message="It will get no more alerts and can send no commands. If it was stolen with your user code saved, change that code at the panel too."

@@ -52,7 +52,7 @@ export default function SecurityScreen({
         {settings.on && (
           <>
             <MenuRow
-              detail="Ask again before a saved code is used"
+              detail="When a saved code is used"
               icon={ShieldCheck}
               label={FRESH_CHECK}
               trailing={

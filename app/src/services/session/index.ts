@@ -1,4 +1,4 @@
-import type { Failure } from '@remote-alarm/protocol';
+import type { Cancel, Failure } from '@remote-alarm/protocol';
 import type { SessionNeeds } from './context';
 import type { Session } from './types';
 
@@ -20,7 +20,7 @@ import { createUnlock } from './unlock';
 export function createSession(needs: SessionNeeds): Session {
   const context = createContext(needs);
   const { exclusively, findBiometrics, gate, listen, move, record } = context;
-  const tokens = createTokens(context, onRefreshRejected);
+  const tokens = createTokens(context, endUnlessReplaced);
   const prompts = createPrompts(context);
   const endings = createEndings(context, tokens);
   const http = createAuthorisedClient(context, tokens);
@@ -32,28 +32,23 @@ export function createSession(needs: SessionNeeds): Session {
   let markLoaded: () => void;
   const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
 
-  function onRefreshRejected(failure: Failure) {
+  // A password sign-in ends the one that it replaces, which must not cost the new one.
+  function endUnlessReplaced(failure: Failure) {
     const { account } = record();
     void exclusively(async () => {
       if (record().account === account) {
         await endings.end(failure);
+        // It may have taken up another tab's sign-in instead.
+        arrived();
       }
     });
   }
 
-  // The socket may belong to the sign-in that a password has just replaced, so ours is tried first.
-  async function onSocketEnded(failure: Failure) {
-    if (!(await succeeds(tokens.renew()))) {
-      await endings.end(failure);
-    }
-  }
-
-  async function arrived() {
-    await loaded;
+  function arrived() {
     void findBiometrics();
     tokens.renewIfDue();
     if (gate().phase === 'locked' && isInFront()) {
-      await unlock();
+      void unlock();
     }
   }
 
@@ -72,7 +67,7 @@ export function createSession(needs: SessionNeeds): Session {
     lock: createLockSettings(context, tokens, prompts),
     rejected(failure) {
       if (endsSignIn(failure)) {
-        void exclusively(() => onSocketEnded(failure));
+        endUnlessReplaced(failure);
       } else if (failure.error === 'sessionExpired') {
         tokens.distrust();
       }
@@ -92,16 +87,25 @@ export function createSession(needs: SessionNeeds): Session {
       }
     },
     start() {
-      const stops = [
-        watchPresence(context, prompts, { arrived, stayedAway }),
+      const stops: Cancel[] = [
         listen({
           actionCreator: siteRemoved,
           effect: ({ payload }) => void succeeds(dropSite(payload.siteId)),
         }),
         tokens.drop,
       ];
-      void exclusively(endings.load).then(markLoaded).then(arrived);
-      return () => stops.forEach((stop) => stop());
+      let stopped = false;
+      void exclusively(endings.load).then(() => {
+        markLoaded();
+        if (!stopped) {
+          stops.push(watchPresence(context, prompts, { arrived, stayedAway }));
+          arrived();
+        }
+      });
+      return () => {
+        stopped = true;
+        stops.forEach((stop) => stop());
+      };
     },
     token: tokens.current,
     unlock,

@@ -24,7 +24,7 @@ export interface Held {
 
 export function createTokens(
   { client, clock }: Context,
-  onEnded: (failure: Failure, refreshToken: string) => void,
+  onEnded: (failure: Failure) => void,
 ) {
   let held: Held | undefined;
   let cancelTimer: Cancel | undefined;
@@ -49,7 +49,7 @@ export function createTokens(
     } catch (error) {
       const failure = failureOf(error);
       if (held === owner && endsSignIn(failure)) {
-        onEnded(failure, owner.refreshToken);
+        onEnded(failure);
       } else if (held === owner) {
         renewIn(RETRY_MS);
       }
@@ -100,7 +100,6 @@ export function createTokens(
         adopt(held, token);
       }
     },
-    renew,
     /** For when timers may not have run, as after a sleep. */
     renewIfDue() {
       if ((held?.session?.age() ?? Infinity) >= RENEW_AFTER_MS) {

@@ -11,11 +11,37 @@ const SHIELD =
 const WAVES =
   'M9.3,9.36 a3.5,3.5 0 0 0 0,4.48 M14.7,9.36 a3.5,3.5 0 0 1 0,4.48 M7.46,7.82 a5.9,5.9 0 0 0 0,7.55 M16.54,7.82 a5.9,5.9 0 0 1 0,7.55';
 
-export default function Wordmark() {
+const RIPPLES = [
+  { opacity: 0.12, radius: 46 },
+  { opacity: 0.07, radius: 64 },
+];
+const RIPPLE_BOX = 128;
+const MARK = 60;
+const RIPPLE_REACH = (RIPPLE_BOX - MARK) / 2;
+
+/** `compact` puts it on one line, where height is short. */
+export default function Wordmark({ compact = false }) {
   const { onPrimary, primaryFill } = usePalette();
+  const size = compact ? 40 : MARK;
   return (
-    <View style={styles.wordmark}>
-      <Svg aria-hidden height={44} viewBox="0 0 24 24" width={44}>
+    <View style={[styles.wordmark, compact && styles.line]}>
+      {!compact && (
+        <View aria-hidden style={styles.ripples}>
+          <Svg height={RIPPLE_BOX} width={RIPPLE_BOX}>
+            {RIPPLES.map(({ opacity, radius }) => (
+              <Circle
+                cx="50%"
+                cy="50%"
+                fill={primaryFill}
+                key={radius}
+                opacity={opacity}
+                r={radius}
+              />
+            ))}
+          </Svg>
+        </View>
+      )}
+      <Svg aria-hidden height={size} viewBox="0 0 24 24" width={size}>
         <Path
           d={SHIELD}
           fill={primaryFill}
@@ -38,10 +64,12 @@ export default function Wordmark() {
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: SPACE.row, paddingTop: 0 },
+  ripples: { pointerEvents: 'none', position: 'absolute', top: 0 },
   wordmark: {
     alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACE.row,
+    gap: RIPPLE_REACH + SPACE.icon,
     justifyContent: 'center',
+    paddingTop: RIPPLE_REACH,
   },
 });

@@ -142,11 +142,11 @@ it('signs out a lost device, and says so when it cannot', async () => {
 
   await world.link.cut({ only: 'http' });
   await press(/^Sign out ./);
-  await press('Sign out');
+  await press('Sign it out');
   await screen.findByText(/is still signed in/);
   await world.link.restore();
   await press(/^Sign out ./);
-  await press('Sign out');
+  await press('Sign it out');
 
   await screen.findByText(/is signed out/);
   await phone.awaitPush('session:ended');

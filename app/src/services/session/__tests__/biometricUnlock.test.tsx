@@ -48,9 +48,9 @@ describe.each([
     current = await current.relaunch();
     await screen.findByText(/^1 more try/);
     await press(unlockLabel);
-    await screen.findByText('Not recognised three times');
+    await screen.findByText('Three checks have failed');
     current = await current.relaunch();
-    await screen.findByText('Not recognised three times');
+    await screen.findByText('Three checks have failed');
     expect(screen.queryByText(unlockLabel)).toBeNull();
     expect(keychain.prompts).toHaveLength(3);
 
@@ -204,7 +204,7 @@ it('keeps biometrics on through an iOS lock-out, when the system reports none', 
   const { app, user } = await biometricApp('ios');
   keychain.answer('lockOut');
   const relaunched = await app.relaunch();
-  await screen.findByText('Not recognised');
+  await screen.findByText('Not unlocked');
   keychain.biometry = null;
 
   await press('Use password');

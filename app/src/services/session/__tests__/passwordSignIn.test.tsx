@@ -12,6 +12,7 @@ import {
   enterPassword,
   itemNames,
   keychain,
+  moveTo,
   phaseOf,
   reaches,
   savedCode,
@@ -123,6 +124,19 @@ it('keeps the keychain when its own storage cannot be read', async () => {
 
   await reaches(await unlucky.relaunch(), 'unlocked');
   expect(itemNames()).toEqual(['alertsToken', 'codes', 'refreshToken']);
+});
+
+it('opens after an interruption that came while it was launching', async () => {
+  const { app } = await signedInApp();
+  const release = device.storage.holdReads(/^session$/);
+
+  const relaunched = await app.relaunch();
+  await moveTo('inactive');
+  release();
+  await reaches(relaunched, 'locked');
+  await moveTo('active');
+
+  await reaches(relaunched, 'unlocked');
 });
 
 it('leaves a newer version’s sign-in alone', async () => {
