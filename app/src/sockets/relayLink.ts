@@ -18,6 +18,8 @@ import { watchDevice } from './watchDevice';
 
 /** With the wait for a reply, and a margin for late timers, this stays inside the silence limit. */
 const PULSE_MS = PHONE_SILENCE_MS - REPLY_PATIENCE_MS - 2000;
+/** Nothing is shown as live in the background, so the battery comes first. */
+const BACKGROUND_PULSE_MS = 60_000;
 
 export function createRelayLink(deps: Base & { session: Session }): RelayLink {
   const { clock, session, store } = deps;
@@ -91,7 +93,10 @@ export function createRelayLink(deps: Base & { session: Session }): RelayLink {
       connection = keepConnected({
         clock,
         heartbeat,
-        heartbeatMs: PULSE_MS,
+        get heartbeatMs() {
+          const { foreground } = store.getState().connection;
+          return foreground ? PULSE_MS : BACKGROUND_PULSE_MS;
+        },
         onDown: () => goDown('down'),
         onRefused: (failure) => session.rejected(failure),
         open,

@@ -1,7 +1,7 @@
 import type { BlockingZone, Site } from '@remote-alarm/protocol';
 import type { CodedAction, Question, SetCommand } from './types';
 
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useRuntime } from '@/runtime/context';
 import { linkSettled } from '@/services/commands/linkSettled';
@@ -17,6 +17,10 @@ export function useArming({ capabilities, id: siteId, name }: Site) {
   const report = useArmingReport(siteId);
   const [question, setQuestion] = useState<Question>();
   const readingCode = useRef(false);
+  const openQuestion = useRef(question);
+  useEffect(() => {
+    openQuestion.current = question;
+  });
 
   /** A late refusal must not push aside a code that is being typed to unset. */
   const askUnlessBusy = (next: Question) =>
@@ -47,11 +51,17 @@ export function useArming({ capabilities, id: siteId, name }: Site) {
     }
   }
 
-  async function sendCode({ areaIds, kind }: CodedAction, userCode: string) {
+  async function sendCode(
+    { areaIds, kind }: CodedAction,
+    userCode: string,
+    willAskAgain = () => true,
+  ) {
     const command = { kind, payload: { areaIds, userCode } };
     const outcome = await commands.send(siteId, command);
     const wrong = outcome.reason === 'wrongCode';
-    const inView = report(command, outcome, { explainedOnScreen: wrong });
+    const inView = report(command, outcome, {
+      explainedOnScreen: wrong && willAskAgain(),
+    });
     return { accepted: outcome.status === 'acked', inView, wrong };
   }
 
@@ -74,9 +84,10 @@ export function useArming({ capabilities, id: siteId, name }: Site) {
     set,
     /** Resolves with whether the panel rejected the code, in which case the question stays. */
     async submitCode(action: CodedAction, userCode: string, save: boolean) {
-      const { accepted, wrong } = await sendCode(action, userCode);
-      if (!wrong) {
-        setQuestion((open) => (open === question ? undefined : open));
+      const isOpen = () => openQuestion.current === question;
+      const { accepted, wrong } = await sendCode(action, userCode, isOpen);
+      if (!wrong && isOpen()) {
+        setQuestion(undefined);
       }
       if (accepted && save) {
         await session.codes

@@ -72,8 +72,11 @@ export default function StateRing({
         {secondsLeft ? (
           <AppText
             allowFontScaling={false}
-            style={{ color: ink }}
-            variant={secondsLeft > 99 ? 'dialogTitle' : 'pageTitle'}
+            style={{
+              color: ink,
+              fontSize: disc * (secondsLeft > 99 ? 0.34 : 0.42),
+            }}
+            variant="pageTitle"
           >
             {secondsLeft}
           </AppText>

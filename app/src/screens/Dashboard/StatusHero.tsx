@@ -25,8 +25,8 @@ type Props = {
   site: Site;
 };
 
-/** A longer state, such as "1 of 2 areas set", is set smaller so that it takes two lines at most. */
-const LONGEST_LARGE_LABEL = 10;
+/** A longer state is set smaller, so that the card keeps its height and the buttons their places. */
+const LONGEST_LARGE_LABEL = { narrow: 8, regular: 10 };
 
 export default function StatusHero({
   controls,
@@ -55,6 +55,7 @@ export default function StatusHero({
     .filter(Boolean)
     .join(', ');
 
+  const longest = LONGEST_LARGE_LABEL[isNarrow ? 'narrow' : 'regular'];
   const soft = inAlarm ? 'onAlarm' : 'muted';
   const strong = inAlarm ? 'onAlarm' : blocked ? 'offline' : tone;
   const fill = inAlarm ? palette.alarmFill : palette.surface;
@@ -88,9 +89,7 @@ export default function StatusHero({
         <AppText
           color={strong}
           maxFontSizeMultiplier={1.3}
-          variant={
-            label.length > LONGEST_LARGE_LABEL ? 'dialogTitle' : 'pageTitle'
-          }
+          variant={label.length > longest ? 'dialogTitle' : 'pageTitle'}
         >
           {label}
         </AppText>

@@ -73,6 +73,10 @@ function SiteCard({ onOpen, selected, site }: Props) {
           {site.kind === 'vehicle' && (
             <Glyph color="muted" icon={Car} size={18} />
           )}
+          <View style={[styles.line, styles.end]}>
+            <CountBubble count={site.unreadCount} />
+            <Glyph color="muted" icon={ChevronRight} />
+          </View>
         </View>
         <View style={[styles.line, styles.wrap]}>
           <StateTag {...look} />
@@ -89,7 +93,7 @@ function SiteCard({ onOpen, selected, site }: Props) {
             />
           )}
         </View>
-        <View style={[styles.line, styles.wrap]}>
+        <View style={[styles.line, styles.wrap, styles.spread]}>
           <View style={styles.line}>
             <View
               style={[
@@ -97,7 +101,7 @@ function SiteCard({ onOpen, selected, site }: Props) {
                 { backgroundColor: palette[blocked ? 'offline' : 'unset'] },
               ]}
             />
-            <AppText color="text" variant="caption">
+            <AppText style={styles.shrink} variant="caption">
               {connection}
             </AppText>
           </View>
@@ -106,10 +110,6 @@ function SiteCard({ onOpen, selected, site }: Props) {
           </AppText>
         </View>
       </View>
-      <View style={styles.line}>
-        <CountBubble count={site.unreadCount} />
-        <Glyph color="muted" icon={ChevronRight} />
-      </View>
     </Card>
   );
 }
@@ -117,11 +117,13 @@ function SiteCard({ onOpen, selected, site }: Props) {
 export default memo(SiteCard);
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: 8 },
+  body: { flex: 1, gap: SPACE.row },
   card: { flexDirection: 'row', gap: SPACE.icon },
   dot: { borderRadius: RADIUS.round, height: 8, width: 8 },
+  end: { marginLeft: 'auto' },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   shrink: { flexShrink: 1 },
+  spread: { justifyContent: 'space-between' },
   stripe: { borderRadius: RADIUS.round, width: 4 },
   wrap: { columnGap: SPACE.row, flexWrap: 'wrap', rowGap: SPACE.tight },
 });

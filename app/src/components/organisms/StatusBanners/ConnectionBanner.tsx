@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE, tintOf } from '@/assets/theme';
+import { blend, RADIUS, SPACE } from '@/assets/theme';
 import { AppText, Glyph, IconButton } from '@/components/atoms';
 import { useRelayNow } from '@/hooks/connection/useRelayNow';
 import { LINK_OBSTACLES } from '@/hooks/sites/useSiteControls';
@@ -17,12 +17,13 @@ type Props = { cause: 'phoneOffline' | 'relayUnreachable' };
 
 export default function ConnectionBanner({ cause }: Props) {
   const { link } = useRuntime();
-  const backgroundColor = tintOf(usePalette(), 'fault');
+  const { fault, surface } = usePalette();
+  const backgroundColor = blend(fault, surface, 0.06);
   const now = useRelayNow(60_000);
   const asOf = useAppSelector(selectSitesAsOf);
 
   return (
-    <View style={[styles.banner, { backgroundColor }]}>
+    <View style={[styles.banner, { backgroundColor, borderColor: fault }]}>
       <Glyph
         color="fault"
         icon={cause === 'phoneOffline' ? WifiOff : CloudOff}
@@ -46,6 +47,7 @@ const styles = StyleSheet.create({
   banner: {
     alignItems: 'center',
     borderRadius: RADIUS.feedRow,
+    borderWidth: 1,
     flexDirection: 'row',
     gap: SPACE.icon,
     paddingLeft: 14,

@@ -171,3 +171,16 @@ test('the deadline of an unset starts after the check that releases its code', a
 
   await liveState('Unset');
 });
+
+test('a wrong code is told even if its prompt was closed before the answer', async () => {
+  const { panel } = await launchSet();
+  await tap('Unset');
+  await panel.link.stall();
+  await enterCode('9999');
+  await tap('Cancel');
+
+  await panel.link.restore();
+
+  await screen.findByText('Unset refused');
+  await liveState('Set');
+});

@@ -3,9 +3,9 @@ import type { PromptProps } from './types';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import { ActionButton } from '@/components/atoms';
-import { Dialog } from '@/components/organisms';
 import { areaLook, areaName, lastKnown, STATE_LOOKS } from '@/utils/alarmWords';
 
+import ChoicePrompt from './ChoicePrompt';
 import LevelButtons from './LevelButtons';
 
 type Props = PromptProps & { areaId: number };
@@ -22,15 +22,10 @@ export default function AreaPrompt({ areaId, ...props }: Props) {
   const disabled = blocked !== undefined;
 
   return (
-    <Dialog
-      actions={
-        <ActionButton label="Cancel" onPress={arming.dismiss} variant="quiet" />
-      }
-      icon={look.icon}
+    <ChoicePrompt
       message={blocked ?? `For this area of ${site.name} alone.`}
       onClose={arming.dismiss}
       title={`${name}: ${look.label}`}
-      tone={look.tone}
     >
       <ActionButton
         disabled={disabled}
@@ -59,6 +54,6 @@ export default function AreaPrompt({ areaId, ...props }: Props) {
           variant="secondary"
         />
       )}
-    </Dialog>
+    </ChoicePrompt>
   );
 }

@@ -3,7 +3,6 @@ import type { CodeQuestion } from '@/hooks/arming/types';
 import type { PromptProps } from './types';
 
 import { userCodeSchema } from '@remote-alarm/protocol';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +17,7 @@ type Props = CodeQuestion & PromptProps;
 
 const SAVE_LABEL = 'Save the code on this device';
 
+/** It has no icon, which leaves room for the keyboard on a small phone. */
 export default function CodePrompt({
   action,
   arming,
@@ -53,7 +53,6 @@ export default function CodePrompt({
       busy={busy}
       confirmDisabled={blocked !== undefined}
       confirmLabel={name}
-      icon={KeyRound}
       message={blocked ?? [scope, why].filter(Boolean).join(' ')}
       onCancel={arming.dismiss}
       onConfirm={submit}

@@ -1,18 +1,14 @@
 import type { PromptProps } from './types';
 
-import { ActionButton } from '@/components/atoms';
-import { Dialog } from '@/components/organisms';
 import { STATE_LOOKS } from '@/utils/alarmWords';
 
+import ChoicePrompt from './ChoicePrompt';
 import LevelButtons from './LevelButtons';
 
 export default function LevelPrompt(props: PromptProps) {
   const { arming, blocked, site } = props;
   return (
-    <Dialog
-      actions={
-        <ActionButton label="Cancel" onPress={arming.dismiss} variant="quiet" />
-      }
+    <ChoicePrompt
       icon={STATE_LOOKS.partSet.icon}
       message={blocked ?? 'Each level leaves out its own zones.'}
       onClose={arming.dismiss}
@@ -20,6 +16,6 @@ export default function LevelPrompt(props: PromptProps) {
       tone="partSet"
     >
       <LevelButtons {...props} />
-    </Dialog>
+    </ChoicePrompt>
   );
 }
