@@ -1,11 +1,13 @@
 import type { ProbeReport } from '@remote-alarm/bridge';
 import type { Capabilities, PanelArea } from '@remote-alarm/protocol';
+import type { Command } from 'commander';
 import type { OrisecFlags } from './options';
 
 import { probeOrisec } from '@remote-alarm/bridge';
 import { panelStatusSchema, panelTextSchema } from '@remote-alarm/protocol';
-import { Command, Option } from 'commander';
+import { Option } from 'commander';
 
+import { EnvironmentCommand } from '../environment';
 import { print, printTable } from '../output';
 import { panelCode } from '../secrets';
 import { addPanelOptions, loadPanelOptions } from './options';
@@ -95,7 +97,7 @@ function printReport({
 }
 
 export function probeCommand(): Command {
-  const command = new Command('probe')
+  const command = new EnvironmentCommand('probe')
     .description(
       'read a panel once and print what it has; needs REMOTE_ALARM_PANEL_CODE',
     )

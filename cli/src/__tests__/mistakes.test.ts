@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+
+import { commandLine } from './commandLine';
+
+const BRIDGE = 'bridge --panel HOME01 --driver stand-in --relay';
+const oneLineNaming = (cause) => ({
+  status: 1,
+  stderr: expect.stringMatching(new RegExp(`^error: .*${cause}.*\n$`, 'i')),
+  stdout: '',
+});
+
+test.each([
+  ['panel add 12', '6 to 20 characters', { input: '1234\n' }],
+  ['panel add HOME01', '4 to 8 digits', { input: '12\n' }],
+  ['panel secret NOSUCH1', 'NOSUCH1', {}],
+  ['user add owner@example.com', 'REMOTE_ALARM_PASSWORD', {}],
+  ['user add owner@example.com', 'at least 8', { input: 'short\n' }],
+  ['user remove nobody@example.com', 'nobody@example.com', {}],
+  ['serve --port eighty', 'whole number', {}],
+  ['serve --tls-cert cert.pem', '--tls-key', {}],
+  ['serve --tls-cert cert.pem --tls-key key.pem', 'cert.pem', {}],
+  ['serve --port 0 --host 0.0.0.0', 'TLS', {}],
+  [
+    'serve --port 0 --host 0.0.0.0',
+    'TLS',
+    { env: { REMOTE_ALARM_BEHIND_PROXY: 'false' } },
+  ],
+  ['serve', 'true or false', { env: { REMOTE_ALARM_BEHIND_PROXY: 'perhaps' } }],
+  ['serve', 'whole number', { env: { REMOTE_ALARM_PORT: 'eighty' } }],
+  ['probe', 'REMOTE_ALARM_DRIVER', { env: { REMOTE_ALARM_DRIVER: 'other' } }],
+  ['restore missing.sqlite', 'missing.sqlite', {}],
+  [`${BRIDGE} http://relay.invalid`, 'https://', {}],
+  [`${BRIDGE} localhost`, 'REMOTE_ALARM_BRIDGE_SECRET', {}],
+  [
+    `${BRIDGE} localhost`,
+    'REMOTE_ALARM_PANEL_CODE',
+    { env: { REMOTE_ALARM_BRIDGE_SECRET: 'x' } },
+  ],
+])('`%s` fails with one line naming "%s"', async (line, cause, options) => {
+  expect(await commandLine().run(line.split(' '), options)).toEqual(
+    oneLineNaming(cause),
+  );
+});
+
+test('a port in use is named', async () => {
+  const cli = commandLine();
+  const { port } = new URL((await cli.serve()).url);
+  expect(
+    await cli.run(['demo', '--port', port, '--control-port', '0']),
+  ).toEqual(oneLineNaming(`${port}.* in use`));
+});

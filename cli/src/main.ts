@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import { backupCommand, restoreCommand } from './commands/backup';
+import { bridgeCommand } from './commands/bridge';
+import { demoCommand } from './commands/demo';
+import { panelCommand } from './commands/panel';
+import { serveCommand } from './commands/serve';
+import { userCommand } from './commands/user';
+import { probeCommand } from './orisec';
+import { exitWithMistake } from './output';
+
+/** Put in by the build. */
+declare const PACKAGE_VERSION: string;
+
+try {
+  await new Command('remote-alarm')
+    .description('The relay and the on-site bridge of Remote Alarm Control.')
+    .version(PACKAGE_VERSION)
+    .addCommand(demoCommand())
+    .addCommand(serveCommand())
+    .addCommand(userCommand())
+    .addCommand(panelCommand())
+    .addCommand(bridgeCommand())
+    .addCommand(probeCommand())
+    .addCommand(backupCommand())
+    .addCommand(restoreCommand())
+    .parseAsync();
+} catch (error) {
+  exitWithMistake(error);
+}

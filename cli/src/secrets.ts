@@ -1,0 +1,51 @@
+import { createInterface } from 'node:readline';
+import password from '@inquirer/password';
+import { accessCodeSchema } from '@remote-alarm/protocol';
+
+const prompt = (label: string) =>
+  password({ message: `${label}:` }, { output: process.stderr });
+
+async function firstLineOfInput() {
+  for await (const line of createInterface(process.stdin)) {
+    // An open pipe would keep the process waiting.
+    process.stdin.destroy();
+    return line;
+  }
+  return '';
+}
+
+/** Secrets are never options, because other users can read a command line. */
+export async function readSecret(label: string, variable: string) {
+  const secret =
+    process.env[variable] ||
+    (await (process.stdin.isTTY ? prompt(label) : firstLineOfInput()));
+  if (!secret) {
+    throw new Error(
+      `${label} is missing. Give it on standard input, or set ${variable}`,
+    );
+  }
+  return secret;
+}
+
+/** A service has nobody to ask, and must not hang on an idle standard input. */
+async function serviceSecret(label: string, variable: string) {
+  const secret =
+    process.env[variable] || (process.stdin.isTTY ? await prompt(label) : '');
+  if (!secret.trim()) {
+    throw new Error(`${label} is missing. Set ${variable}`);
+  }
+  return secret.trim();
+}
+
+export const bridgeSecret = () =>
+  serviceSecret('The bridge secret', 'REMOTE_ALARM_BRIDGE_SECRET');
+
+/** The standing code that a real panel is read with, or the stand-in's user code. */
+export async function panelCode() {
+  const code = await serviceSecret('The panel code', 'REMOTE_ALARM_PANEL_CODE');
+  const { data } = accessCodeSchema.safeParse(code);
+  if (!data) {
+    throw new Error('REMOTE_ALARM_PANEL_CODE must be 4 to 8 digits');
+  }
+  return data;
+}
