@@ -22,6 +22,14 @@ import SiteLinks from './SiteLinks';
 import SiteNotices from './SiteNotices';
 import StatusHero from './StatusHero';
 
+/** The moments at which the hero and Unset must be in view. */
+function callForUnset({ areas, state }: Site) {
+  if (state === 'alarm') {
+    return 'alarm';
+  }
+  return areas.some(({ phase }) => phase === 'entry') ? 'entry' : undefined;
+}
+
 function Dashboard({ site }: { site: Site }) {
   const navigation = useAppNavigation();
   const siteId = site.id;
@@ -50,6 +58,7 @@ function Dashboard({ site }: { site: Site }) {
       onBack={navigation.goBack}
       onRefresh={refresh}
       title={site.name}
+      urgentNews={callForUnset(site)}
     >
       <Entrance>
         <StatusHero

@@ -3,7 +3,7 @@ import type { Help } from '@/components/organisms';
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -37,6 +37,8 @@ type Props = {
   scroll?: boolean;
   subtitle?: string;
   title: string;
+  /** News at the top that must be seen. Each new value scrolls back to it. */
+  urgentNews?: string;
 };
 
 export default function ScreenFrame({
@@ -48,12 +50,20 @@ export default function ScreenFrame({
   help,
   onRefresh,
   scroll = true,
+  urgentNews,
   ...titleBar
 }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const inFront = useIsFocused();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (urgentNews) {
+      scroller.current?.scrollTo({ animated: false, y: 0 });
+    }
+  }, [urgentNews]);
 
   return (
     <View
@@ -91,6 +101,7 @@ export default function ScreenFrame({
               centered && styles.centered,
             ]}
             keyboardShouldPersistTaps="handled"
+            ref={scroller}
             refreshControl={
               onRefresh && <PullToRefresh onRefresh={onRefresh} />
             }
