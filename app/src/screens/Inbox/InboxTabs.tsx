@@ -16,8 +16,9 @@ export default function InboxTabs({ onChoose, scope, tabs }: Props) {
     <FilterBar label="Alerts of" role="tablist">
       {tabs.map(({ id, name, unreadCount }) => (
         <FilterToggle
+          count={unreadCount}
           key={id}
-          label={unreadCount > 0 ? `${name} · ${unreadCount}` : name}
+          label={name}
           onPress={() => onChoose(id)}
           role="tab"
           selected={id === scope}
