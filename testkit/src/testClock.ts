@@ -18,8 +18,12 @@ interface Timer {
 export function createTestClock(): TestClock {
   const timers = new Set<Timer>();
   let ahead = 0;
-  let dateShift = 0;
-  const monotonic = () => performance.now() + ahead;
+  /** Real time stands still during a jump, or timers set by timers would slip past its end. */
+  let heldAt: number | undefined;
+  // Whole milliseconds from one source, so that the date and the timers never disagree.
+  const realTime = () => heldAt ?? Math.floor(performance.now());
+  const monotonic = () => realTime() + ahead;
+  let dateOffset = Date.now() - monotonic();
 
   const cancel = (timer: Timer) => {
     clearTimeout(timer.real);
@@ -49,6 +53,7 @@ export function createTestClock(): TestClock {
       return () => cancel(timer);
     },
     jump(ms) {
+      heldAt = realTime();
       const target = ahead + ms;
       const until = monotonic() + ms;
       for (let due = earliestBy(until); due; due = earliestBy(until)) {
@@ -56,12 +61,13 @@ export function createTestClock(): TestClock {
         fire(due);
       }
       ahead = target;
+      heldAt = undefined;
       timers.forEach(arm);
     },
     monotonic,
-    now: () => Math.round(Date.now() + ahead + dateShift),
+    now: () => Math.round(monotonic() + dateOffset),
     shiftDate(ms) {
-      dateShift += ms;
+      dateOffset += ms;
     },
     stop: () => timers.forEach(cancel),
   };
