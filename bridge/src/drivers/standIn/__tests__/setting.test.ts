@@ -141,6 +141,14 @@ test('a part set area stays protected while it counts down to a full set', () =>
   expect(area().alarm).toBe(true);
 });
 
+test('a part set is raised to a full set by omitting a zone that it left out', () => {
+  const { arms, panel, zone } = standIn();
+  panel.setZone(5, 'open');
+  panel.set({ actor, level: 'C' });
+  panel.set({ actor, omitZones: [5] });
+  expect([...arms(), zone(5)]).toEqual(['set', 'set', 'omitted']);
+});
+
 test('faults show beside Set and do not stand in its way', () => {
   const { area, events, panel } = standIn({ mains: false });
   panel.setZone(2, 'fault');
