@@ -1,6 +1,6 @@
 import type { Option } from 'commander';
 
-import { Command } from 'commander';
+import { Command, InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
 function isOn(variable: string, value: string) {
@@ -9,6 +9,17 @@ function isOn(variable: string, value: string) {
     throw new Error(`${variable} must be true or false`);
   }
   return data;
+}
+
+function checkValue(option: Option) {
+  const { argChoices, parseArg = (typed: string) => typed } = option;
+  option.argParser<unknown>((typed, previous) => {
+    // A script's unset variable must not quietly pick another store, or turn TLS off.
+    if (!typed.trim()) {
+      throw new InvalidArgumentError('It must not be empty.');
+    }
+    return parseArg(argChoices ? typed.trim().toLowerCase() : typed, previous);
+  });
 }
 
 /** A command whose every option can also be set as REMOTE_ALARM_<OPTION>. */
@@ -21,6 +32,9 @@ export class EnvironmentCommand extends Command {
       process.env[variable] = value;
     } else {
       Reflect.deleteProperty(process.env, variable);
+    }
+    if (option.required) {
+      checkValue(option);
     }
     return super.addOption(option.env(variable));
   }

@@ -13,6 +13,13 @@ import { exitWithMistake } from './output';
 /** Put in by the build. */
 declare const PACKAGE_VERSION: string;
 
+// A reader such as `head` may leave before the end.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    exitWithMistake(error);
+  }
+});
+
 try {
   await new Command('remote-alarm')
     .description('The relay and the on-site bridge of Remote Alarm Control.')

@@ -15,14 +15,13 @@ export function printTable(rows: string[][]) {
       row.map((cell, column) => Math.max(cell.length, widest[column] ?? 0)),
     [],
   );
-  for (const row of rows) {
-    print(
-      row
-        .map((cell, column) => cell.padEnd(widths[column] ?? 0))
-        .join('  ')
-        .trimEnd(),
-    );
-  }
+  const lines = rows.map((row) =>
+    row
+      .map((cell, column) => cell.padEnd(widths[column] ?? 0))
+      .join('  ')
+      .trimEnd(),
+  );
+  print(lines.join('\n'));
 }
 
 function causeOf(error: unknown): string {

@@ -1,19 +1,16 @@
-import type { openAdmin, StoreLocation } from '@remote-alarm/relay';
+import type { Admin, StoreLocation } from '@remote-alarm/relay';
 
+import { resolve } from 'node:path';
 import { Option } from 'commander';
 
 import { EnvironmentCommand } from './environment';
-import { defaultFolder } from './options';
+import { dataFolder, defaultFolder } from './options';
+import { printTable, remark } from './output';
 
 export interface StoreOptions {
   data: string;
   databaseUrl?: string;
 }
-
-export type Admin = Awaited<ReturnType<typeof openAdmin>>;
-
-/** Loaded on demand, so that a bridge never loads a database. */
-export const loadRelay = () => import('@remote-alarm/relay');
 
 /** A command that works on the relay's store. */
 export const storeCommand = (name: string, description: string) =>
@@ -22,6 +19,7 @@ export const storeCommand = (name: string, description: string) =>
     .option(
       '--data <dir>',
       'folder of the SQLite store',
+      dataFolder,
       defaultFolder('relay'),
     )
     .addOption(
@@ -41,10 +39,23 @@ export async function withAdmin<Result>(
   options: StoreOptions,
   work: (admin: Admin) => Promise<Result>,
 ) {
-  const admin = await (await loadRelay()).openAdmin(storeLocation(options));
+  const { openAdmin } = await import('./onDemand/admin');
+  const admin = await openAdmin(storeLocation(options));
   try {
     return await work(admin);
   } finally {
     await admin.close();
+  }
+}
+
+/** An empty list says where it looked: a mistyped folder, or `sudo`, opens a new store. */
+export function printList(
+  { data, databaseUrl }: StoreOptions,
+  headings: string[],
+  rows: string[][],
+) {
+  printTable([headings, ...rows]);
+  if (rows.length === 0 && !databaseUrl) {
+    remark(`There are none in ${resolve(data)}`);
   }
 }

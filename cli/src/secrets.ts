@@ -1,9 +1,14 @@
 import { createInterface } from 'node:readline';
-import password from '@inquirer/password';
 import { accessCodeSchema } from '@remote-alarm/protocol';
 
-const prompt = (label: string) =>
-  password({ message: `${label}:` }, { output: process.stderr });
+async function prompt(label: string) {
+  const { default: password } = await import('@inquirer/password');
+  return password({ message: `${label}:` }, { output: process.stderr }).catch(
+    () => {
+      throw new Error('Cancelled');
+    },
+  );
+}
 
 async function firstLineOfInput() {
   for await (const line of createInterface(process.stdin)) {
@@ -16,9 +21,14 @@ async function firstLineOfInput() {
 
 /** Secrets are never options, because other users can read a command line. */
 export async function readSecret(label: string, variable: string) {
-  const secret =
+  const given =
     process.env[variable] ||
     (await (process.stdin.isTTY ? prompt(label) : firstLineOfInput()));
+  // Nobody could type these in the app, so the account could never be opened.
+  const secret = given.replaceAll(/^\uFEFF|[\n\r]+$/g, '');
+  if (secret.includes('\0') || secret.includes('\uFFFD')) {
+    throw new Error(`${label} is not UTF-8 text. Save it as UTF-8`);
+  }
   if (!secret) {
     throw new Error(
       `${label} is missing. Give it on standard input, or set ${variable}`,

@@ -8,11 +8,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 const root = fileURLToPath(new URL('../../..', import.meta.url));
 // Inside the checkout, where the bundle can find its native modules.
-export const bundleDir = join(
-  root,
-  'test-results',
-  `cli-${crypto.randomUUID()}`,
-);
+const bundleDir = join(root, 'test-results', `cli-${crypto.randomUUID()}`);
 
 beforeAll(() => {
   execFileSync('node', ['scripts/buildCli.js', bundleDir], { cwd: root });
@@ -49,6 +45,14 @@ export function commandLine() {
     addOwner: () =>
       run(['user', 'add', OWNER.email], { input: `${OWNER.password}\n` }),
     home,
+    /** Writes <name>.crt and <name>.key, self-signed for loopback. */
+    makeCertificate(name, algorithm = 'rsa:2048') {
+      const request = `req -x509 -newkey ${algorithm} -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout ${name}.key -out ${name}.crt`;
+      execFileSync('openssl', request.split(' '), {
+        cwd: home,
+        stdio: 'ignore',
+      });
+    },
     run,
     async serve(args = [], options = {}) {
       const relay = start(['serve', '--port', '0', ...args], options);

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
 import { commandLine } from './commandLine';
@@ -15,6 +17,20 @@ test.each([
   ['panel secret NOSUCH1', 'NOSUCH1', {}],
   ['user add owner@example.com', 'REMOTE_ALARM_PASSWORD', {}],
   ['user add owner@example.com', 'at least 8', { input: 'short\n' }],
+  [
+    'user add owner@example.com',
+    'not UTF-8 text',
+    { input: Buffer.from('password1\n', 'utf16le') },
+  ],
+  [
+    'user add owner@example.com',
+    'not UTF-8 text',
+    { input: Buffer.from('pässword1\n', 'latin1') },
+  ],
+  ['user list --data=', 'empty', {}],
+  ['user list --database-url=', 'empty', {}],
+  ['user list', 'in full', { env: { REMOTE_ALARM_DATA: '~/relay' } }],
+  ['serve --host 127.0.0.1:8080', '--port', {}],
   ['user remove nobody@example.com', 'nobody@example.com', {}],
   ['serve --port eighty', 'whole number', {}],
   ['serve --tls-cert cert.pem', '--tls-key', {}],
@@ -48,4 +64,37 @@ test('a port in use is named', async () => {
   expect(
     await cli.run(['demo', '--port', port, '--control-port', '0']),
   ).toEqual(oneLineNaming(`${port}.* in use`));
+});
+
+test.each([
+  ['empty', 'rsa.key', 'empty does not hold a certificate'],
+  ['rsa.crt', 'empty', 'empty does not hold an unencrypted private key'],
+  ['rsa.key', 'rsa.crt', 'rsa.key does not hold a certificate'],
+  ['rsa.crt', 'other.key', 'other.key is not the key of .* rsa.crt'],
+])(
+  'a relay does not start with certificate %s and key %s',
+  async (cert, key, cause) => {
+    const cli = commandLine();
+    cli.makeCertificate('rsa');
+    cli.makeCertificate('other', 'ed25519');
+    writeFileSync(join(cli.home, 'empty'), '');
+    expect(
+      await cli.run(
+        `serve --port 0 --tls-cert ${cert} --tls-key ${key}`.split(' '),
+      ),
+    ).toEqual(oneLineNaming(cause));
+  },
+);
+
+test('the database file given for its folder is refused', async () => {
+  const cli = commandLine();
+  await cli.addOwner();
+  expect(
+    await cli.run([
+      'user',
+      'list',
+      '--data',
+      '.remote-alarm/relay/relay.sqlite',
+    ]),
+  ).toEqual(oneLineNaming('must be a folder'));
 });

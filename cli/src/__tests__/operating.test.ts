@@ -1,4 +1,5 @@
-import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { request } from '@remote-alarm/testkit';
 import { expect, test } from 'vitest';
@@ -81,14 +82,62 @@ test('an operator goes from nothing to a panel that is set and unset, and stops 
   }
 });
 
-test('a password keeps its spaces and loses a Windows line end', async () => {
+test.each([
+  ['standard input', { input: `\uFEFF${OWNER.password}\r\nignored\r\n` }],
+  [
+    'the environment',
+    { env: { REMOTE_ALARM_PASSWORD: `${OWNER.password}\r` } },
+  ],
+])(
+  'a password from %s keeps its spaces and loses what Windows adds',
+  async (_, options) => {
+    const cli = commandLine();
+    await cli.run(['user', 'add', ' Owner@Example.COM '], options);
+    const { url } = await cli.serve([
+      '--log-level',
+      ' WARN',
+      '--host',
+      ' 127.0.0.1',
+    ]);
+    expect((await request(`${url}/auth/login`, 'POST', OWNER)).status).toBe(
+      200,
+    );
+  },
+);
+
+test('an empty list names the folder that it read', async () => {
   const cli = commandLine();
-  await cli.run(['user', 'add', ' Owner@Example.COM '], {
-    input: `${OWNER.password}\r\nignored\r\n`,
+  await cli.addOwner();
+  expect(await cli.run(['user', 'list'])).toMatchObject({
+    stderr: '',
+    stdout: expect.stringContaining(OWNER.email),
   });
-  const { url } = await cli.serve();
-  expect((await request(`${url}/auth/login`, 'POST', OWNER)).status).toBe(200);
+  expect(await cli.run(['user', 'list', '--data', 'typo'])).toMatchObject({
+    status: 0,
+    stderr: expect.stringMatching(/none in \/.*\/typo\n$/),
+  });
 });
+
+test.each(['SIGHUP', 'SIGINT', 'SIGTERM'])(
+  'the relay stops cleanly, though %s comes again while a request holds it up',
+  async (signal) => {
+    const relay = await commandLine().serve();
+    const client = connect(new URL(relay.url).port, '127.0.0.1');
+    client.on('error', () => undefined);
+    client.write(
+      'POST /auth/login HTTP/1.1\r\nHost: relay\r\nContent-Type: application/json\r\nContent-Length: 2\r\nExpect: 100-continue\r\n\r\n',
+    );
+    await once(client, 'data');
+
+    void relay.stop(signal);
+    await expect
+      .poll(() => fetch(`${relay.url}/health`).catch(() => 'closed'))
+      .toBe('closed');
+    const ended = relay.stop(signal);
+    client.destroy();
+    expect((await ended).status).toBe(0);
+  },
+);
 
 test("signing a user out closes a running relay's socket to them", async () => {
   const cli = commandLine();
@@ -127,23 +176,18 @@ test('a backup taken while the relay runs restores the sites and ends every sign
 
 test('a bridge reaches a relay over TLS', async () => {
   const cli = commandLine();
-  const certificate =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem';
-  execFileSync('openssl', certificate.split(' '), {
-    cwd: cli.home,
-    stdio: 'ignore',
-  });
+  cli.makeCertificate('relay');
   const { stdout: secret } = await enrol(cli);
   const relay = await cli.serve([
     '--tls-cert',
-    'cert.pem',
+    'relay.crt',
     '--tls-key',
-    'key.pem',
+    'relay.key',
   ]);
   expect(relay.url).toMatch(/^https:/);
 
   startBridge(cli, relay, secret, [], {
-    NODE_EXTRA_CA_CERTS: join(cli.home, 'cert.pem'),
+    NODE_EXTRA_CA_CERTS: join(cli.home, 'relay.crt'),
   });
   await expect
     .poll(async () => (await cli.run(['panel', 'list'])).stdout, {

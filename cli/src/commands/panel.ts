@@ -1,11 +1,12 @@
-import type { Admin, StoreOptions } from '../relayStore';
+import type { Admin } from '@remote-alarm/relay';
+import type { StoreOptions } from '../relayStore';
 
 import { panelIdSchema } from '@remote-alarm/protocol';
 import { Command } from 'commander';
 
 import { parsedBy } from '../options';
-import { print, printTable } from '../output';
-import { storeCommand, withAdmin } from '../relayStore';
+import { print } from '../output';
+import { printList, storeCommand, withAdmin } from '../relayStore';
 import { readSecret } from '../secrets';
 
 const readAccessCode = () =>
@@ -43,15 +44,16 @@ export const panelCommand = () =>
           const panels = await withAdmin(options, (admin) =>
             admin.listPanels(),
           );
-          printTable([
+          printList(
+            options,
             ['Panel ID', 'Users', 'Link', 'Last seen'],
-            ...panels.map(({ id, lastSeen, online, sites }) => [
+            panels.map(({ id, lastSeen, online, sites }) => [
               id,
               String(sites),
               online ? 'online' : 'offline',
               lastSeen ?? 'never',
             ]),
-          ]);
+          );
         },
       ),
     )

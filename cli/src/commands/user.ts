@@ -1,11 +1,12 @@
-import type { Admin, StoreOptions } from '../relayStore';
+import type { Admin } from '@remote-alarm/relay';
+import type { StoreOptions } from '../relayStore';
 
 import { emailSchema } from '@remote-alarm/protocol';
 import { Command } from 'commander';
 
 import { parsedBy } from '../options';
-import { print, printTable } from '../output';
-import { storeCommand, withAdmin } from '../relayStore';
+import { print } from '../output';
+import { printList, storeCommand, withAdmin } from '../relayStore';
 import { readSecret } from '../secrets';
 
 const readPassword = () => readSecret('The password', 'REMOTE_ALARM_PASSWORD');
@@ -38,14 +39,15 @@ export const userCommand = () =>
       storeCommand('list', 'list the accounts').action(
         async (options: StoreOptions) => {
           const users = await withAdmin(options, (admin) => admin.listUsers());
-          printTable([
+          printList(
+            options,
             ['Email', 'Sites', 'Devices'],
-            ...users.map(({ email, signIns, sites }) => [
+            users.map(({ email, signIns, sites }) => [
               email,
               String(sites),
               String(signIns),
             ]),
-          ]);
+          );
         },
       ),
     )

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { remark } from './output';
+import { remark } from '../output';
 
 /** The web app is built beside the bundled command. */
 export function findWebRoot() {

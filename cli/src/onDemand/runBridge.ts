@@ -1,0 +1,78 @@
+import type { DriverFactory } from '@remote-alarm/bridge';
+import type { BridgeOptions } from '../commands/bridge';
+
+import {
+  standInDriver,
+  StandInPanel,
+  startBridge,
+  startControlServer,
+} from '@remote-alarm/bridge';
+import { systemClock, userCodeSchema } from '@remote-alarm/protocol';
+
+import { defaultFolder } from '../options';
+import { loadOrisecDriver } from '../orisec';
+import { print } from '../output';
+import { bridgeSecret, panelCode } from '../secrets';
+import { createLog, stopRequested } from './service';
+
+interface LoadedDriver {
+  close?(): Promise<void>;
+  driver: DriverFactory;
+}
+
+async function loadStandIn(
+  { controlPort, layout }: BridgeOptions,
+  code: string,
+): Promise<LoadedDriver> {
+  const panel = new StandInPanel({
+    clock: systemClock,
+    layout,
+    userCode: userCodeSchema.parse(code),
+  });
+  const control =
+    controlPort === undefined
+      ? undefined
+      : await startControlServer({
+          panels: { [layout]: panel },
+          port: controlPort,
+        });
+  if (control) {
+    print(`The stand-in's controls are at ${control.url}`);
+  }
+  return {
+    async close() {
+      await control?.close();
+      panel.stop();
+    },
+    driver: standInDriver(panel),
+  };
+}
+
+const DRIVERS: Record<BridgeOptions['driver'], typeof loadStandIn> = {
+  orisec: async (options, code) => ({
+    driver: await loadOrisecDriver(options, code),
+  }),
+  'stand-in': loadStandIn,
+};
+
+export async function runBridge(options: BridgeOptions) {
+  const { data, logLevel, panel, relay } = options;
+  const secret = await bridgeSecret();
+  const code = await panelCode();
+  const stopping = stopRequested();
+  const loaded = await DRIVERS[options.driver](options, code);
+  const bridge = await startBridge({
+    dataDir: data ?? defaultFolder(`bridge-${panel}`),
+    driver: loaded.driver,
+    log: createLog(logLevel),
+    panelId: panel,
+    relayUrl: relay,
+    secret,
+  });
+  const failure = await Promise.race([stopping, bridge.failed]);
+  await bridge.stop();
+  await loaded.close?.();
+  if (failure) {
+    throw failure;
+  }
+}
