@@ -10,7 +10,10 @@ const SOURCES = [
   'cli/src',
   'app/src',
   'app/web',
+  'app/assets',
+  'scripts',
 ];
+const SETTINGS = ['package.json', 'package-lock.json', 'app/vite.config.mjs'];
 const BUILT = ['dist/remote-alarm.js', 'dist/web/index.html'];
 
 const builtAt = Math.min(...BUILT.map(changedAt));
@@ -20,8 +23,6 @@ const inputs = SOURCES.flatMap((folder) =>
   ),
 );
 
-if (
-  ['package-lock.json', ...inputs].some((path) => changedAt(path) >= builtAt)
-) {
+if ([...SETTINGS, ...inputs].some((path) => changedAt(path) >= builtAt)) {
   npm('run build');
 }
