@@ -1,35 +1,14 @@
-import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { build } from 'esbuild';
 
+import { bundle } from './bundle.js';
 import { root } from './checkout.js';
 
 const outdir = resolve(root, process.argv[2] ?? 'dist');
-const { dependencies, version } = JSON.parse(
-  readFileSync(join(root, 'package.json'), 'utf8'),
-);
 
 const oldChunks = existsSync(outdir)
   ? readdirSync(outdir).filter((file) => file.endsWith('.js'))
   : [];
 oldChunks.forEach((file) => rmSync(join(outdir, file)));
 
-await build({
-  absWorkingDir: root,
-  banner: {
-    // Bundled CommonJS packages call `require` for Node's own modules.
-    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
-  },
-  bundle: true,
-  define: { PACKAGE_VERSION: JSON.stringify(version) },
-  entryPoints: { 'remote-alarm': 'cli/src/main.ts' },
-  // The package's only dependencies are native modules, which cannot be bundled.
-  external: Object.keys(dependencies),
-  format: 'esm',
-  logLevel: 'warning',
-  outdir,
-  platform: 'node',
-  // Keeps the relay in a chunk that a bridge never loads.
-  splitting: true,
-  target: 'node20',
-});
+await bundle({ 'remote-alarm': 'cli/src/main.ts' }, outdir);
