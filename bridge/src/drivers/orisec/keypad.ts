@@ -5,7 +5,7 @@ import type { Parts } from './parts';
 import type { Link } from './session/session';
 
 import { isDeepStrictEqual } from 'node:util';
-import { ACKED, isArmed, refusal } from '@remote-alarm/protocol';
+import { ACKED, DIGIT_KEYS, isArmed, refusal } from '@remote-alarm/protocol';
 
 import { decodeDisplay } from './codec/display';
 import { Id } from './codec/ids';
@@ -15,7 +15,7 @@ import { idsOf } from './commands/readBack';
 import { ignoreLinkFault, ReadRefused } from './session/faults';
 import { onceMoreIfLost, Rank } from './session/session';
 
-export const KEY_GAP_MS = 150;
+const KEY_GAP_MS = 150;
 const REFRESH_MS = 1000;
 /** The panel may still be drawing, or setting, when the key's own look is taken. */
 const SECOND_LOOK_MS = 250;
@@ -26,6 +26,11 @@ const MAX_MENU_DEPTH = 5;
 const WRONG_CODE =
   /\b(?:wrong|invalid|incorrect) code|code (?:invalid|incorrect)/i;
 
+const DIGITS_LEFT = refusal(
+  'busy',
+  'The keypad holds a half-typed code, which can be cleared once exit time ends',
+);
+
 const DISPLAY_READS = [Id.display, ...TIME_UNITS.map((unit) => Id[unit])].map(
   (id) => read(id),
 );
@@ -33,6 +38,8 @@ const DISPLAY_READS = [Id.display, ...TIME_UNITS.map((unit) => Id[unit])].map(
 /** The panel's own keypad, at a distance. The bridge never lets these calls overlap. */
 export class RemoteKeypad implements DriverKeypad {
   private cancelRefresh?: () => void;
+  /** Whether digits have been typed since the last tick. */
+  private digitsTyped = false;
   /** The display without its clock, to tell whether a key has changed it. */
   private drawing = '';
   private face?: KeypadFace;
@@ -74,8 +81,14 @@ export class RemoteKeypad implements DriverKeypad {
           await this.look(link);
         }),
       );
-      // The last holder's digits are still there if the link was down when they left.
-      await this.backOut();
+      // The last holder's digits may still be there, and the next must not be able to enter them.
+      const left = await this.backOut();
+      if (left === 'lost') {
+        return refusal('panelOffline');
+      }
+      if (left === 'exitTime' && this.digitsTyped) {
+        return DIGITS_LEFT;
+      }
     } catch (error) {
       ignoreLinkFault(error);
       return refusal(
@@ -103,22 +116,22 @@ export class RemoteKeypad implements DriverKeypad {
   }
 
   /** Presses the cross until it changes nothing. Not in exit time, which it might cancel. */
-  private async backOut(): Promise<void> {
-    const { mirror, session } = this.parts;
-    if (this.touched && mirror.reading) {
-      await session.turn(Rank.command, (link) => mirror.glance(link));
-    }
-    const mayPress = () =>
-      mirror.reading?.areas.every(({ phase }) => phase !== 'exit') ?? false;
-    for (let depth = 1; this.touched && mayPress(); depth += 1) {
+  private async backOut(): Promise<'clear' | 'exitTime' | 'lost'> {
+    const { mirror } = this.parts;
+    const nobodyIsLeaving = async (link: Link) =>
+      (await mirror.glance(link)).areas.every(({ phase }) => phase !== 'exit');
+    for (let depth = 1; this.touched; depth += 1) {
       const before = this.drawing;
-      if ((await this.send('no', mayPress)) !== 'sent') {
-        return;
+      const result = mirror.reading && (await this.send('no', nobodyIsLeaving));
+      if (result !== 'sent') {
+        return result === 'late' ? 'exitTime' : 'lost';
       }
       this.touched =
         depth < MAX_MENU_DEPTH &&
         ![before, this.restingDrawing].includes(this.drawing);
     }
+    this.digitsTyped = false;
+    return 'clear';
   }
 
   private async look(link: Link): Promise<void> {
@@ -150,9 +163,10 @@ export class RemoteKeypad implements DriverKeypad {
     this.face = face;
   }
 
-  private noteKey(): void {
+  private noteKey(key: Key): void {
     const { causes, clock, mirror } = this.parts;
     this.touched = true;
+    this.digitsTyped ||= DIGIT_KEYS.some((digit) => digit === key);
     this.lastKeyAt = clock.monotonic();
     for (const deed of ['set', 'unset', 'reset'] as const) {
       if (this.holder) {
@@ -188,7 +202,10 @@ export class RemoteKeypad implements DriverKeypad {
   }
 
   /** A key whose reply is lost is never sent again: it may have been taken. */
-  private async send(key: Key, inTime: () => boolean) {
+  private async send(
+    key: Key,
+    stillWanted: (link: Link) => boolean | Promise<boolean>,
+  ) {
     const { clock, session } = this.parts;
     const command = keyCommand(key);
     if (!command) {
@@ -197,13 +214,14 @@ export class RemoteKeypad implements DriverKeypad {
     await session.sleep(this.lastKeyAt + KEY_GAP_MS - clock.monotonic());
     return session.turn(Rank.command, async (link) => {
       await link.prepare();
-      if (!inTime()) {
+      if (!(await stillWanted(link))) {
         return 'late';
       }
-      this.noteKey();
+      this.noteKey(key);
       if ((await link.send(command)) !== 'taken') {
         return 'lost';
       }
+      this.digitsTyped &&= key !== 'yes';
       await this.look(link).catch(ignoreLinkFault);
       return 'sent';
     });

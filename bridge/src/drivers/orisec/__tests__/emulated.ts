@@ -8,6 +8,15 @@ import { OrisecEmulator, STANDING_CODE } from '../emulator';
 export const isArming = ({ id }) => id === Id.arming;
 export const isPoll = ({ id }) => id === Id.flags;
 
+export const timesOf = (emulator, id) =>
+  emulator.arrivals
+    .filter(({ blocks }) =>
+      blocks.some((block) => block.id === id && block.start === 1),
+    )
+    .map(({ at }) => at);
+export const gapsIn = (times) =>
+  times.slice(1).map((at, index) => at - times[index]);
+
 /** The driver and an emulated panel that answers in 30 ms, joined in memory. */
 export function emulatedDriver(
   panel,

@@ -17,7 +17,7 @@ export class Causes {
     items.forEach((item) => this.expected.delete(`${deed} ${item}`));
   }
 
-  /** `items` are area ids or output numbers. */
+  /** `items` are area ids or output numbers. A key's brief claim yields to a command's longer one. */
   note(
     deed: Deed,
     items: readonly number[],
@@ -25,9 +25,11 @@ export class Causes {
     forMs = COMMAND_TIMEOUT_MS,
   ): void {
     const until = this.clock.monotonic() + forMs;
-    items.forEach((item) =>
-      this.expected.set(`${deed} ${item}`, { actor, until }),
-    );
+    for (const key of items.map((item) => `${deed} ${item}`)) {
+      if (until >= (this.expected.get(key)?.until ?? until)) {
+        this.expected.set(key, { actor, until });
+      }
+    }
   }
 
   /** A request accounts for one change. */
