@@ -104,6 +104,16 @@ describe('a fog test', () => {
     expect(firing()).toBe(false);
   });
 
+  it('ends at the next start even if the outputs cannot be read at first', async () => {
+    const { emulator, firing, rig } = await startFog();
+    await rig.run('fog', test(10));
+    rig.crash();
+    const matches = ({ id }) => id === Id.outputs;
+    emulator.arrange({ fate: 'replyLost', matches, times: 2 });
+    await rig.start({ settleMs: 15_000 });
+    expect(firing()).toBe(false);
+  });
+
   it('ends when the unit is disabled', async () => {
     const { firing, rig } = await startFog();
     await rig.run('fog', test(10));

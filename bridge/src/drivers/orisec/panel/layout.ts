@@ -26,6 +26,8 @@ export interface Layout {
   areas: { id: number; name: string }[];
   countsActivations: boolean;
   greeting: Greeting;
+  /** Some table was not given. The panel may lack it, or the fault may pass. */
+  incomplete: boolean;
   outputs: { name: string; number: number }[];
   /** Every zone in use, key switches included. */
   zones: Omit<ZoneProgram, 'omitRules'>[];
@@ -111,9 +113,11 @@ async function readOutputs(reader: SetUpReader, greeting: Greeting) {
   }));
 }
 
+/** `inUse` stands in for what the panel does not give this time. */
 export async function readLayout(
   session: Session,
   greeting: Greeting,
+  inUse?: Layout,
 ): Promise<Layout> {
   const reader = setUpReader(session);
   const areaCount = Math.min(
@@ -142,9 +146,10 @@ export async function readLayout(
     .catch(ignoreLinkFault);
   return {
     areas,
-    countsActivations: activations !== undefined,
+    countsActivations: activations ? true : (inUse?.countsActivations ?? false),
     greeting,
-    outputs: outputs ?? [],
+    incomplete: !outputs || !activations,
+    outputs: outputs ?? inUse?.outputs ?? [],
     zones,
   };
 }

@@ -9,7 +9,7 @@ import { LinkFault } from '../session/faults';
 import { onceMoreIfLost, Rank } from '../session/session';
 import { readLayout } from './layout';
 
-export const POLL_PERIOD_MS = 2000;
+const POLL_PERIOD_MS = 2000;
 const LEAST_REST_MS = 200;
 const LINK_DOWN_MS = 10_000;
 const BACKOFF_MS = { first: 1000, longest: 30_000 };
@@ -27,7 +27,9 @@ export interface MonitorListener {
 export class Monitor {
   private cancelWatchdog?: Cancel;
   private layout?: Layout;
+  private layoutRetryPolls = 1;
   private nextLayout?: Layout;
+  private pollsToLayout = LAYOUT_EVERY_POLLS;
 
   constructor(
     private readonly session: Session,
@@ -59,6 +61,8 @@ export class Monitor {
     try {
       const greeting = await this.session.greet();
       this.layout = await readLayout(this.session, greeting);
+      this.layoutRetryPolls = 1;
+      this.planRefresh(this.layout);
       await this.poll(0);
       const { firmware, model } = greeting;
       this.tools.log.info({ firmware, model }, 'The panel is answering');
@@ -77,6 +81,15 @@ export class Monitor {
       this.layout = undefined;
       this.listener.gone();
     }
+  }
+
+  /** A lost datagram must not cost the outputs for an hour, so a gap is asked about again soon. */
+  private planRefresh(latest: Layout | undefined): void {
+    const whole = latest?.incomplete === false;
+    this.layoutRetryPolls = whole
+      ? 1
+      : Math.min(this.layoutRetryPolls * 2, LAYOUT_EVERY_POLLS);
+    this.pollsToLayout = whole ? LAYOUT_EVERY_POLLS : this.layoutRetryPolls;
   }
 
   private async poll(number: number): Promise<void> {
@@ -113,10 +126,12 @@ export class Monitor {
 
   private async refreshLayout(current: Layout): Promise<void> {
     const greeting = this.session.greeting ?? current.greeting;
-    const next = await readLayout(this.session, greeting);
-    if (this.layout === current) {
-      this.nextLayout = next;
-    }
+    const next = await readLayout(this.session, greeting, current).catch(
+      (error: unknown) => void this.report('debug', error),
+    );
+    const stillWanted = this.layout === current ? next : undefined;
+    this.nextLayout = stillWanted ?? this.nextLayout;
+    this.planRefresh(stillWanted);
   }
 
   private report(level: 'debug' | 'warn', error: unknown): void {
@@ -133,15 +148,17 @@ export class Monitor {
 
   private async watch(): Promise<void> {
     const { clock } = this.tools;
-    const tolerate = (error: unknown) => this.report('debug', error);
     let startedAt = clock.monotonic();
     for (let number = 1; this.layout && this.wanted(); number += 1) {
       const rest = startedAt + POLL_PERIOD_MS - clock.monotonic();
       await this.session.sleep(Math.max(rest, LEAST_REST_MS));
       startedAt = clock.monotonic();
-      await this.poll(number).catch(tolerate);
-      if (this.layout && number % LAYOUT_EVERY_POLLS === 0) {
-        this.refreshLayout(this.layout).catch(tolerate);
+      await this.poll(number).catch((error: unknown) =>
+        this.report('debug', error),
+      );
+      this.pollsToLayout -= 1;
+      if (this.layout && this.pollsToLayout === 0) {
+        void this.refreshLayout(this.layout);
       }
     }
   }
