@@ -123,6 +123,54 @@ describe('an alarm is told exactly once', () => {
     expect(rig.eventsOf('alarm')).toHaveLength(1);
   });
 
+  it('when a newer entry reads as empty on the way back to it', async () => {
+    const { emulator, panel, rig } = await startSet();
+    rig.crash();
+    burgleAndTidyUp(panel);
+    await pass(5000);
+    const matches = (block) => isLogRead(block) && block.start === 2;
+    emulator.arrange({ fate: 'ignored', matches });
+    await rig.start({ settleMs: 30_000 });
+    expect(rig.eventsOf('alarm')).toHaveLength(1);
+  });
+
+  it('when the log has stopped answering since an earlier one', async () => {
+    const { emulator, panel, rig } = await startSet();
+    burgleAndTidyUp(panel);
+    while (rig.eventsOf('alarm').length === 0) {
+      await pass(100);
+    }
+    emulator.quirks.lacks = [Id.log];
+    await pass(60_000);
+    panel.wall({ action: 'set' });
+    panel.setZone(4, 'active');
+    await pass(6000);
+    expect(rig.eventsOf('alarm')).toHaveLength(2);
+  });
+
+  it('when only the flags show it, just after the log told of another zone', async () => {
+    const { emulator, panel, rig } = await startSet();
+    emulator.log.add(28, 'Zone 6 Tamper Garage door', 'Garage');
+    await pass(4000);
+    emulator.quirks.logLagMs = Infinity;
+    panel.setZone(4, 'active');
+    await pass(30_000);
+    expect(rig.eventsOf('alarm')).toMatchObject([{ zoneNumber: 4 }]);
+  });
+
+  it('without blaming the zone of an earlier one that is not yet reset', async () => {
+    const { panel, rig } = await startSet({ layout: 'office' });
+    panel.setZone(160, 'active');
+    panel.wall({ action: 'unset' });
+    await pass(30_000);
+    panel.setZone(200, 'active');
+    await pass(30_000);
+    expect(rig.eventsOf('alarm')).toMatchObject([
+      { zoneNumber: 160 },
+      { zoneNumber: 200 },
+    ]);
+  });
+
   it('wherever a crash falls', async () => {
     const { panel, rig } = await startSet();
     for (let round = 1; round <= 40; round += 1) {
@@ -149,6 +197,16 @@ describe('the first contact ever', () => {
     expect(rig.events).toMatchObject([
       { text: 'Fire alarm in House: Smoke (zone 7)' },
     ]);
+  });
+
+  it('tells of no old alarm when the log reads as empty for a moment', async () => {
+    const { emulator, panel, rig } = await startEmulated({ started: false });
+    panel.wall({ action: 'set' });
+    burgleAndTidyUp(panel);
+    await pass(5000);
+    emulator.arrange({ fate: 'ignored', matches: isLogRead });
+    await rig.start({ settleMs: 30_000 });
+    expect(rig.events).toEqual([]);
   });
 
   it('leaves the data of a newer driver alone', async () => {

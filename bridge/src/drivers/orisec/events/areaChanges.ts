@@ -11,7 +11,7 @@ import { MAINS_FAULT } from '../codec/flags';
 import { alarmZones, openZones } from '../panel/status';
 
 /** The flags do not say who; the panel's own log text, which is added later, may. */
-export const PANEL_USER: Actor = { name: 'Panel user', via: 'panel' };
+const PANEL_USER: Actor = { name: 'Panel user', via: 'panel' };
 
 /** An event worked out from the flags, which the log may tell of as well. */
 export interface Change {
@@ -118,8 +118,13 @@ function incident(
     return [];
   }
   const isAlarm = topic === 'alarm';
+  // Until a reset, the zones of an earlier alarm are still marked as its cause.
+  const unmarked = steps.filter(({ was }) => !was.needsReset);
   const zones = isAlarm
-    ? alarmZones(reading, areas)
+    ? alarmZones(
+        reading,
+        unmarked.map(({ now }) => now),
+      )
     : openZones(reading, areas);
   const cause = areas.find(({ alarmCause }) => alarmCause)?.alarmCause;
   const what = isAlarm
@@ -168,6 +173,7 @@ export function areaChanges(
     was: before?.find(({ id }) => id === now.id) ?? {
       ...remember(now),
       alarm: false,
+      needsReset: now.needsReset && !now.alarm,
     },
   }));
   // The latch also shows an alarm that came and went between two looks.

@@ -35,7 +35,7 @@ export class LogReader {
   async since(cursor: LogCursor | undefined): Promise<LogNews> {
     const { clock } = this.parts;
     const startedAt = clock.monotonic();
-    const newest = await this.entry(1);
+    const newest = await (cursor ? this.entry(1) : this.entryOrEnd(1));
     const { head } = this;
     const sameHead = head !== undefined && head.key === newest?.key;
     if (!newest || (cursor && sameHead && head.settled)) {
@@ -69,6 +69,11 @@ export class LogReader {
     return block && decodeLogEntry(block.data);
   }
 
+  /** One empty reply, taken for the end of the log, would lose or revive all that is older. */
+  private async entryOrEnd(position: number) {
+    return (await this.entry(position)) ?? this.entry(position);
+  }
+
   /**
    * Reads back through the whole of the cursor's second. Stopping at the first entry seen
    * before would miss an alarm logged between two like entries, such as our own logins.
@@ -91,7 +96,7 @@ export class LogReader {
       }
       walked.set(entry.key, entry);
       reached ||= isOfCursorSecond(entry) || cursor.keys.includes(entry.key);
-      entry = await this.entry(position);
+      entry = await this.entryOrEnd(position);
     }
     return [...walked.values()];
   }

@@ -9,8 +9,10 @@ import { toIso } from '@remote-alarm/protocol';
 
 import { LogCode } from '../codec/log';
 
-/** How many more readings of the log an incident waits for its other half. */
+/** How many more readings of the other source an incident waits for its other half. */
 const PASSES_TO_WAIT = 3;
+/** On a panel that never gives its log, they would wait for ever. */
+const MOST_HALVES_WAITING = 100;
 const LONGEST_LOG_LAG_MS = 30_000;
 /** The log's times are whole seconds. */
 const STAMP_ERROR_MS = 1000;
@@ -87,10 +89,9 @@ function isOtherHalf(earlier: Told, later: Told): boolean {
   return (
     earlier.source !== later.source &&
     earlier.topic === later.topic &&
+    (zones.includes(undefined) || zones[0] === zones[1]) &&
     // The flags may be read long after an entry was logged, but not long before.
-    (earlier.source === 'log' ||
-      (later.at < earlier.at + LONGEST_LOG_LAG_MS &&
-        (zones.includes(undefined) || zones[0] === zones[1])))
+    (earlier.source === 'log' || later.at < earlier.at + LONGEST_LOG_LAG_MS)
   );
 }
 
@@ -102,10 +103,13 @@ export function reconcile(pass: Pass): { events: DriverEvent[]; told: Told[] } {
   const { changes, entries = [], layout, regainedAt = -Infinity } = pass;
   const wasMissed = ({ at }: TimedEntry) => at < regainedAt - STAMP_ERROR_MS;
   const events: DriverEvent[] = [];
+  // Every pass has read the flags, but not every pass the log.
   const told = pass.told
+    .slice(-MOST_HALVES_WAITING)
     .map((half) => ({
       ...half,
-      passesLeft: half.passesLeft - (pass.entries ? 1 : 0),
+      passesLeft:
+        half.passesLeft - (pass.entries || half.source === 'log' ? 1 : 0),
     }))
     .filter(({ passesLeft }) => passesLeft >= 0);
 
