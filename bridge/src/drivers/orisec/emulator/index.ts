@@ -8,7 +8,7 @@ import { OrisecEmulator } from './emulator';
 
 // For tests and benchmarks only: nothing in the product imports this folder.
 
-export { type EmulatorOptions, OrisecEmulator } from './emulator';
+export { OrisecEmulator } from './emulator';
 export { STANDING_CODE } from './quirks';
 
 /** Serves an emulated panel over UDP, on a free loopback port. */

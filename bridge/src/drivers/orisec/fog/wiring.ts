@@ -18,7 +18,7 @@ export interface FogWiring {
 }
 
 export const FOG_OUTPUT_FIELDS = ['fireOutput', 'enableOutput'] as const;
-export const FOG_ZONE_FIELDS = [
+const FOG_ZONE_FIELDS = [
   'faultZone',
   'heatingZone',
   'canisterLowZone',

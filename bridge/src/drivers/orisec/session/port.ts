@@ -2,7 +2,7 @@ import { createSocket } from 'node:dgram';
 import { lookup } from 'node:dns/promises';
 import { BlockList } from 'node:net';
 
-export const DEFAULT_PANEL_PORT = 20_202;
+const DEFAULT_PANEL_PORT = 20_202;
 
 export interface PanelAddress {
   /** An IPv4 address. */
