@@ -6,7 +6,9 @@ import {
   button,
   expect,
   field,
+  holdTime,
   signIn,
+  tapAt,
   test,
   text,
 } from './support/fixtures';
@@ -101,4 +103,24 @@ test('offline, the state is dated and the controls are off until the network is 
 
   await context.setOffline(false);
   await heroReads(page, /^Live: Set/);
+});
+
+test('the second half of a double tap on a site presses nothing on its dashboard', async ({
+  page,
+  world,
+}) => {
+  const { panel, user } = await world.household();
+  await signIn(page, appUrl(world), user);
+  const card = button(page, /^Home, Unset, Online/);
+  await card.hover();
+  await holdTime(page);
+
+  await card.dispatchEvent('click');
+  await tapAt(page, await button(page, 'Full set').boundingBox());
+
+  await page.clock.resume();
+  await button(page, 'Part set').click();
+  await button(page, 'Part set A').click();
+  await heroReads(page, /^Live: Part set A/);
+  expect(panel.standIn.inspect().commands).toEqual([{ kind: 'partSet' }]);
 });

@@ -2,8 +2,10 @@ import {
   appUrl,
   button,
   expect,
+  holdTime,
   signIn,
   SMALL_PHONE,
+  tapAt,
   test,
   text,
 } from './support/fixtures';
@@ -128,20 +130,16 @@ test('the second half of a double tap neither confirms a dialog nor falls throug
   await page.setViewportSize(SMALL_PHONE);
   const { standIn } = await openTab(page, world, 'Fog');
   const disable = await button(page, /^Disable/).boundingBox();
-  // Time stands still, so that the taps are a double tap however slow this machine is.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 1000);
-  const tap = ({ height, width, x, y }) =>
-    page.mouse.click(x + width / 2, y + height / 2);
+  await holdTime(page);
 
   await button(page, /^Fire test/).dispatchEvent('click');
   const confirm = await button(page, 'Fire for 3 s').boundingBox();
-  await tap(confirm);
+  await tapAt(page, confirm);
   await page.clock.runFor(500);
   await expect(button(page, 'Fire for 3 s')).toBeAttached();
 
-  await tap(confirm);
-  await tap(disable);
+  await tapAt(page, confirm);
+  await tapAt(page, disable);
   await page.clock.resume();
   await expect(page.getByTestId('toast')).toContainText('firing for 3 s');
   expect(standIn.inspect().commands).toEqual([{ kind: 'fog' }]);

@@ -25,3 +25,13 @@ export async function signIn(
   await field(page, 'Password').fill(user.password);
   await button(page, 'Sign in').click();
 }
+
+/** Time stands still until `page.clock.resume()`, so that two taps are a double tap on any machine. */
+export async function holdTime(page: Page) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+}
+
+/** Taps a place, whatever lies on top of it. */
+export const tapAt = (page: Page, { height, width, x, y }) =>
+  page.mouse.click(x + width / 2, y + height / 2);

@@ -11,5 +11,6 @@ export { default as SectionTitle } from './SectionTitle';
 export { default as Spinner } from './Spinner';
 export { default as StateTag } from './StateTag';
 export { default as Tappable } from './Tappable';
+export { default as TapShield } from './TapShield';
 export { default as Throb } from './Throb';
 export { default as ToggleSwitch } from './ToggleSwitch';

@@ -1,5 +1,6 @@
 import type { CommandOf, FogUnit } from '@remote-alarm/protocol';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useRuntime } from '@/runtime/context';
 import { reportOutcome } from '@/services/commands/reportOutcome';
 import { useAppSelector } from '@/store/hooks';
@@ -9,6 +10,7 @@ type Request = Omit<CommandOf<'fog'>['payload'], 'unitId'>;
 
 export function useFogControls({ id: unitId, name, siteId }: FogUnit) {
   const { commands } = useRuntime();
+  const isDoubleTap = useDoubleTapGuard();
   const pending = useAppSelector((state) =>
     selectPendingFog(state, siteId, unitId),
   );
@@ -20,11 +22,18 @@ export function useFogControls({ id: unitId, name, siteId }: FogUnit) {
   }
 
   return {
-    disable: () =>
-      send({ action: 'disable' }, `Disabling ${name}`, `${name} is disabled`),
-    enable: () =>
-      send({ action: 'enable' }, `Enabling ${name}`, `${name} is enabled`),
     pending,
+    async setEnabled(enabled: boolean) {
+      if (!isDoubleTap()) {
+        await (enabled
+          ? send({ action: 'enable' }, `Enabling ${name}`, `${name} is enabled`)
+          : send(
+              { action: 'disable' },
+              `Disabling ${name}`,
+              `${name} is disabled`,
+            ));
+      }
+    },
     test: (seconds: number) =>
       send(
         { action: 'test', seconds },

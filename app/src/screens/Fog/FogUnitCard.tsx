@@ -15,7 +15,7 @@ import FogReadings from './FogReadings';
 type Props = { blocked: string | undefined; unit: FogUnit };
 
 export default function FogUnitCard({ blocked, unit }: Props) {
-  const { disable, enable, pending, test } = useFogControls(unit);
+  const { pending, setEnabled, test } = useFogControls(unit);
   const [confirming, setConfirming] = useState(false);
   const testBlock = blocked ?? fogTestBlock(unit);
   const switchLabel = unit.enabled ? 'Disable' : 'Enable';
@@ -36,7 +36,7 @@ export default function FogUnitCard({ blocked, unit }: Props) {
           busy={pending === 'enable' || pending === 'disable'}
           disabled={blocked !== undefined}
           label={switchLabel}
-          onPress={unit.enabled ? disable : enable}
+          onPress={() => setEnabled(!unit.enabled)}
           spokenLabel={`${switchLabel}, ${unit.name}`}
           style={styles.button}
           variant="secondary"

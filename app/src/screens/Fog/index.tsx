@@ -34,7 +34,7 @@ export default function FogScreen() {
   );
 
   return (
-    <SiteFrame help={help} scroll={false} title="Fog">
+    <SiteFrame help={help} scroll={false} sendsCommands title="Fog">
       <StaleLine asOf={asOf} reason={blocked} />
       <FeedList
         empty={EMPTY}

@@ -36,7 +36,7 @@ export default function OutputsScreen() {
   );
 
   return (
-    <SiteFrame help={help} scroll={false} title="Outputs">
+    <SiteFrame help={help} scroll={false} sendsCommands title="Outputs">
       <StaleLine asOf={asOf} reason={blocked} />
       <FeedList
         empty={EMPTY}

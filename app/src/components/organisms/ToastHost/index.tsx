@@ -3,10 +3,10 @@ import type { RootState } from '@/store';
 import { useEffect, useId, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
+import { TapShield } from '@/components/atoms';
 import { toastStage } from '@/services/toast';
 import { selectIsUnlocked } from '@/store/reducers/session';
 
-import TapShield from './TapShield';
 import ToastFlash from './ToastFlash';
 
 /** The top layer of the app or of a dialog. Only the uppermost one draws anything. */

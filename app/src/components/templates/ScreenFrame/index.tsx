@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACE } from '@/assets/theme';
+import { TapShield } from '@/components/atoms';
 import { PullToRefresh, TitleBar } from '@/components/molecules';
 import { HelpButton } from '@/components/organisms';
 import StatusBanners from '@/components/organisms/StatusBanners';
@@ -35,6 +36,8 @@ type Props = {
   onRefresh?: () => unknown;
   /** False for content that scrolls or fills by itself. It then gets no gutters. */
   scroll?: boolean;
+  /** One tap here acts on the panel, so none counts just after the screen has come or moved. */
+  sendsCommands?: boolean;
   subtitle?: string;
   title: string;
   /** News at the top that must be seen. Each new value scrolls back to it. */
@@ -50,6 +53,7 @@ export default function ScreenFrame({
   help,
   onRefresh,
   scroll = true,
+  sendsCommands,
   urgentNews,
   ...titleBar
 }: Props) {
@@ -93,24 +97,27 @@ export default function ScreenFrame({
           />
           {banners && <StatusBanners />}
         </View>
-        {scroll ? (
-          <ScrollView
-            contentContainerStyle={[
-              styles.column,
-              styles.content,
-              centered && styles.centered,
-            ]}
-            keyboardShouldPersistTaps="handled"
-            ref={scroller}
-            refreshControl={
-              onRefresh && <PullToRefresh onRefresh={onRefresh} />
-            }
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              contentContainerStyle={[
+                styles.column,
+                styles.content,
+                centered && styles.centered,
+              ]}
+              keyboardShouldPersistTaps="handled"
+              ref={scroller}
+              refreshControl={
+                onRefresh && <PullToRefresh onRefresh={onRefresh} />
+              }
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.fill]}>{children}</View>
+          )}
+          {sendsCommands && inFront && <TapShield key={urgentNews} />}
+        </View>
         {Boolean(footer) && (
           <View style={[styles.column, styles.footer]}>{footer}</View>
         )}

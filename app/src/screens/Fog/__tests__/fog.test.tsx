@@ -6,7 +6,7 @@ import { press } from '../../../../jest/launchApp';
 const FIRE_TEST = /^Fire test/;
 
 it('disables the fire test and gives the reason for each thing that blocks it', async () => {
-  const { panel } = await launchAtSiteTab('Fog');
+  const { app, panel } = await launchAtSiteTab('Fog');
   for (const [condition, reason] of [
     [{ canister: 'missing' }, 'The canister is missing'],
     [{ canister: 'ok', status: 'heating' }, 'The unit is still heating'],
@@ -23,6 +23,7 @@ it('disables the fire test and gives the reason for each thing that blocks it', 
   await screen.findByText('35 %');
   await press(/^Disable/);
   await screen.findByText('The unit is disabled');
+  await app.advance(1000);
   await press(/^Enable/);
   await screen.findByRole('button', { disabled: false, name: FIRE_TEST });
 });
@@ -60,4 +61,16 @@ it('sends nothing if the unit becomes unfit while the confirmation is open', asy
 it('is not offered for a vehicle, even if its panel has a fog unit', async () => {
   await launchAtSiteTab('Zones', { kind: 'vehicle', name: 'Van' });
   expect(screen.queryByRole('tab', { name: 'Fog' })).toBeNull();
+});
+
+it('does not let the second half of a double tap undo the first', async () => {
+  const { app, panel, world } = await launchAtSiteTab('Fog');
+  const now = app.runtime.clock.monotonic();
+  jest.spyOn(app.runtime.clock, 'monotonic').mockReturnValue(now);
+  await press(/^Disable/);
+  await press(/^Enable/);
+
+  expect(app.state().commands.pending).toEqual([]);
+  await world.settle();
+  expect((await panel.standIn.inspect()).commands).toHaveLength(1);
 });
