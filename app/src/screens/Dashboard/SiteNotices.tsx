@@ -7,12 +7,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 
 import { InlineNotice } from '@/components/molecules';
+import { useToday } from '@/hooks/history/useToday';
 import { PANEL_NOT_REACHABLE } from '@/hooks/sites/useSiteControls';
 import { areaNames, faultsOf } from '@/utils/alarmWords';
+import { whenText } from '@/utils/time';
 
 type Props = {
   controls: SiteControls;
   omitted: Zone[];
+  /** Set while the zones are not live. They can be much older than the state. */
+  omittedAsOf?: string;
   onReset: (areaIds: number[]) => void;
   site: Site;
 };
@@ -31,9 +35,11 @@ function listed(lines: string[]) {
 export default function SiteNotices({
   controls,
   omitted,
+  omittedAsOf,
   onReset,
   site,
 }: Props) {
+  const today = useToday();
   const faults = faultsOf(site);
   const toReset = site.areas
     .filter(({ alarm, needsReset }) => needsReset && !alarm)
@@ -78,8 +84,12 @@ export default function SiteNotices({
           message={listed(
             omitted.map(({ name, number }) => `Zone ${number}: ${name}`),
           )}
-          title="Omitted until the next unset"
-          tone={tone}
+          title={
+            omittedAsOf
+              ? `Omitted, as of ${whenText(omittedAsOf, today)}`
+              : 'Omitted until the next unset'
+          }
+          tone={omittedAsOf ? 'offline' : tone}
         />
       )}
     </>

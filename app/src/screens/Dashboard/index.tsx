@@ -33,7 +33,7 @@ function callForUnset({ areas, state }: Site) {
 function Dashboard({ site }: { site: Site }) {
   const navigation = useAppNavigation();
   const siteId = site.id;
-  const { refresh } = useSiteDetail(siteId);
+  const lists = useSiteDetail(siteId);
   const controls = useSiteControls(siteId);
   const pending = usePendingArming(siteId);
   const omitted = useAppSelector(
@@ -56,14 +56,15 @@ function Dashboard({ site }: { site: Site }) {
       }
       help={help}
       onBack={navigation.goBack}
-      onRefresh={refresh}
+      onRefresh={lists.refresh}
+      sendsCommands
       title={site.name}
       urgentNews={callForUnset(site)}
     >
       <Entrance>
         <StatusHero
           controls={controls}
-          omittedCount={omitted.length}
+          omittedCount={lists.blocked ? 0 : omitted.length}
           pending={pending.at(-1)}
           site={site}
         />
@@ -77,6 +78,7 @@ function Dashboard({ site }: { site: Site }) {
       <SiteNotices
         controls={controls}
         omitted={omitted}
+        omittedAsOf={lists.asOf}
         onReset={(areaIds) => arming.withCode({ areaIds, kind: 'reset' })}
         site={site}
       />

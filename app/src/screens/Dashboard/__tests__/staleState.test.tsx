@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { device } from '../../../../jest/device';
-import { press } from '../../../../jest/launchApp';
+import { launchApp, press } from '../../../../jest/launchApp';
 import {
   button,
   heroReads,
@@ -113,4 +113,26 @@ test('a launch with no relay shows the stored site and its zones, each with its 
 
   await screen.findByText(/Kitchen window/);
   expect(screen.getAllByText(/as of/)).not.toHaveLength(0);
+});
+
+test('omits remembered from an earlier visit are dated, and are no part of the live state', async () => {
+  const { app, phone, site, standIn, world } = await launchDashboard();
+  await standIn.setZone(3, 'open');
+  await phone.command(site.id, 'set', { omitZones: [3] });
+  await heroReads(/^Live: Set, .*1 zone omitted/);
+  act(() => device.appState.set('background'));
+  await waitFor(() =>
+    expect(device.storage.rows.get(`siteDetail:${site.id}`)).toMatch(/omitted/),
+  );
+  app.kill();
+  await standIn.wall({ action: 'unset' });
+  await world.link.answerWith({ path: `/sites/${site.id}`, status: 502 });
+
+  act(() => device.appState.set('active'));
+  await launchApp(world);
+  await openSite('Home');
+
+  await screen.findByText('Zone 3: Kitchen window');
+  await heroReads('Live: Unset, No area is set');
+  screen.getByText(/^Omitted, as of \d/);
 });
