@@ -2,6 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import type { Tone } from '@/assets/theme';
 
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -25,7 +27,7 @@ type Props = {
   children?: ReactNode;
   icon?: LucideIcon;
   message?: string;
-  /** Back, Escape or a tap outside. */
+  /** Back, Escape, a tap outside, or another screen opening, as from a tapped alert. */
   onClose: () => void;
   title: string;
   tone?: Tone;
@@ -47,6 +49,13 @@ export default function Dialog({
   const { isNarrow } = useBreakpoint();
   // The modal takes 0 to mean its default.
   const fadeMs = useReducedMotion() ? 1 : 200;
+  const navigation = useContext(NavigationContext);
+
+  useEffect(
+    () =>
+      visible ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [navigation, onClose, visible],
+  );
 
   if (!visible) {
     return null;

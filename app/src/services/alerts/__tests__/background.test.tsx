@@ -212,3 +212,21 @@ it('stops listening, clears its alerts and says so when a locked device is signe
   );
   expect([statusLine(), heldAlerts(app)]).toEqual([undefined, []]);
 });
+
+it('closes a dialog that would hide the event of a tapped alert', async () => {
+  const { panel, phone } = await alertingApp();
+  await press(/^Home,/);
+  await press('Part set');
+  await screen.findByText('Part set A');
+  await moveTo('background');
+  await breakIn(panel);
+  const alarm = await shownAlarm();
+
+  await act(async () => notifications.tap(alarm));
+  await moveTo('active');
+
+  await expectEventOpenAndRead(phone);
+  expect(
+    screen.queryByText('Part set A', { includeHiddenElements: true }),
+  ).toBeNull();
+});
