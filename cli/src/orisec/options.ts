@@ -1,10 +1,6 @@
-import type { DriverFactory, OrisecOptions } from '@remote-alarm/bridge';
 import type { Command } from 'commander';
 
-import { orisecDriver, resolvePanelAddress } from '@remote-alarm/bridge';
 import { InvalidArgumentError } from 'commander';
-
-import { readFogUnits } from './settingsFile';
 
 export interface OrisecFlags {
   address?: string;
@@ -41,23 +37,6 @@ export const addOrisecOptions = (command: Command) =>
     timeZoneName,
   );
 
-export async function loadPanelOptions({
-  address,
-  settings,
-  timeZone,
-}: OrisecFlags): Promise<Omit<OrisecOptions, 'code'>> {
-  if (!address) {
-    throw new Error("The panel's address is missing. Give --address HOST:PORT");
-  }
-  return {
-    address: await resolvePanelAddress(address),
-    fogUnits: settings ? await readFogUnits(settings) : [],
-    timeZone,
-  };
-}
-
-export const loadOrisecDriver = async (
-  flags: OrisecFlags,
-  code: string,
-): Promise<DriverFactory> =>
-  orisecDriver({ ...(await loadPanelOptions(flags)), code });
+/** Loaded on demand, so that other commands start without the driver. */
+export const loadOrisecDriver = async (flags: OrisecFlags, code: string) =>
+  (await import('./panelOptions')).driverFromFlags(flags, code);
