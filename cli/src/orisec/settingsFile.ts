@@ -18,9 +18,10 @@ const MAX_FILE_BYTES = 64 * 1024;
 function numberUpTo(max: number) {
   const message = `must be a whole number from 1 to ${max}`;
   return z
-    .string(message)
+    .string({ error: ({ input }) => (input ? message : 'is missing') })
     .trim()
-    .regex(/^\d+$/, message)
+    .min(1, 'is missing')
+    .regex(/^\d+(?:\.0+)?$/, message)
     .transform(Number)
     .pipe(z.int(message).min(1, message).max(max, message));
 }
@@ -62,7 +63,7 @@ const fileSchema = settingsOf({
     .max(MAX_FOG_UNITS, `may hold at most ${MAX_FOG_UNITS} units`),
   version: blankAsAbsent(
     z.literal(
-      String(VERSION),
+      [`${VERSION}`, `${VERSION}.0`],
       `must be ${VERSION}; a higher one needs a newer remote-alarm`,
     ),
   ),
@@ -86,6 +87,15 @@ function parseFogUnits(bytes: Buffer): FogWiring[] {
     .replaceAll('\u00A0', ' ');
   if (/[\0\uFFFD]/.test(text)) {
     throw new Error('it is not UTF-8 text. Save it again as UTF-8');
+  }
+  // The parser's own words for these name no cause.
+  const stray = text
+    .split('\n')
+    .findIndex((line) => /^\s*(?:```|\/\/)/.test(line));
+  if (stray >= 0) {
+    throw new Error(
+      `line ${stray + 1} is not a setting. Remove it, or start it with # to make it a comment`,
+    );
   }
   const { data, error } = fileSchema.safeParse(
     parse(text, { logLevel: 'error', schema: 'failsafe' }) ?? {},

@@ -32,6 +32,10 @@ describe('the settings file', () => {
       SETTINGS.replace('10', '010').replace('4', '"04"'),
     ],
     [
+      'with numbers as a script writes them',
+      `version: 1.0\n${SETTINGS.replace('4', '4.0')}`,
+    ],
+    [
       'as JSON',
       '{"fogUnits": [{"name": "Hall fog", "fireOutput": 4, "faultZone": 10, "heatingZone": null},]}',
     ],
@@ -63,6 +67,13 @@ describe('the settings file', () => {
       SETTINGS.replace('name: Hall fog', 'heatingZone: 9'),
       'name of fog unit 1 is missing',
     ],
+    [SETTINGS.replace('4', ''), 'fireOutput of fog unit 1 is missing'],
+    [
+      SETTINGS.replace('fireOutput', 'enableOutput'),
+      'fireOutput of fog unit 1 is missing',
+    ],
+    [`\`\`\`yaml\n${SETTINGS}`, 'line 1 is not a setting'],
+    ['{\n  // Hall\n  "fogUnits": []\n}', 'line 2 is not a setting'],
     [`${SETTINGS}    enableOutput: 4\n`, 'output 4 is given twice'],
     [`${SETTINGS}    fireOutput: 5\n`, 'must be unique at line 5'],
     [SETTINGS.replace('  -', '   '), 'fogUnits must be a list'],
