@@ -15,10 +15,12 @@ export const userSchema = z.object({ email: z.string(), id: idSchema });
 export type User = z.infer<typeof userSchema>;
 
 export const loginSchema = z.object({
+  /** A sign-in that this device has already. Wrong passwords count against it, not the address. */
+  deviceId: idSchema.optional(),
   deviceName: nameSchema.optional(),
   email: emailSchema,
   password: passwordSchema,
-  /** This device's earlier sign-in, which the new one ends if it is the same user's. */
+  /** As `deviceId`, and the new sign-in ends that one if it is the same user's. */
   replaces: idSchema.optional(),
 });
 export type Login = z.infer<typeof loginSchema>;

@@ -10,6 +10,8 @@ async function guessedAt() {
     fetch(`${world.url}/auth/login`, {
       body: JSON.stringify({ ...user, ...fields }),
       headers: {
+        // A kept connection may not have noticed a restart.
+        connection: 'close',
         'content-type': 'application/json',
         'x-forwarded-for': address,
       },
@@ -48,6 +50,7 @@ test('a guesser waits, across a restart and whatever it claims to be, while the 
   expect(refused.status).toBe(429);
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await login('192.0.2.2')).status).toBe(200);
+  expect((await login('192.0.2.1', { deviceId: signInId })).status).toBe(200);
   expect((await login('192.0.2.1', { replaces: signInId })).status).toBe(200);
 
   world.clock.jump(MINUTE);

@@ -70,6 +70,7 @@ export async function signIn(
   judge: GuessJudge,
   {
     address,
+    deviceId,
     deviceName,
     email,
     password,
@@ -77,12 +78,11 @@ export async function signIn(
   }: Login & { address: string },
 ): Promise<Tokens> {
   const [user] = await selectUser(writer.store, { email });
-  const [earlier] = replaces
-    ? await selectSignIn(writer.store, { id: replaces })
-    : [];
+  const id = deviceId ?? replaces;
+  const [earlier] = id ? await selectSignIn(writer.store, { id }) : [];
   const rule =
-    replaces && user && earlier?.userId === user.id
-      ? fromKnownDevice(replaces)
+    id && user && earlier?.userId === user.id
+      ? fromKnownDevice(id)
       : fromAddress(address, email);
   const right = await judge(rule, () =>
     matchesSlowHash(user?.passwordHash, password),
