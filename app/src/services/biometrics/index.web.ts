@@ -1,6 +1,6 @@
 import type { Sealed } from '@/services/keystore/sealing';
 import type { Passkey } from './passkey';
-import type { Biometrics, Reading } from './types';
+import type { Biometrics, Reading, Refusal } from './types';
 
 import { del, get, set } from 'idb-keyval';
 
@@ -42,9 +42,15 @@ async function open(vault: Vault): Promise<string> {
   );
 }
 
-// For privacy, a browser gives this one error for a cancel, a failure and a deleted passkey.
+const REFUSALS: Partial<Record<string, Refusal>> = {
+  // What Firefox has given for a cancel.
+  AbortError: 'cancelled',
+  // For privacy, the standard has this one error for a cancel, a failure and a deleted passkey.
+  NotAllowedError: 'failed',
+};
+
 const refusalOf = (error: unknown): Reading => ({
-  outcome: (error as Error).name === 'NotAllowedError' ? 'failed' : 'broken',
+  outcome: REFUSALS[(error as Error).name] ?? 'broken',
 });
 
 export const biometrics: Biometrics = {
