@@ -150,6 +150,53 @@ test('a password sign-in in a second tab is taken up by the first, which wipes n
   await expect(text(second, 'Home').first()).toBeVisible();
 });
 
+test('a sign-out in one tab closes the others, with no help from the relay', async ({
+  context,
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  await signIn(page, appUrl(world), user);
+  await openSettings(page);
+  const second = await context.newPage();
+  await second.goto(appUrl(world));
+  await expect(text(second, 'Home').first()).toBeVisible();
+  world.link.cut();
+
+  await button(page, 'Sign out').click();
+  await button(page, 'Yes, sign out').click();
+
+  await expect(field(second, 'Password')).toBeVisible();
+  await expect(second.getByText('Home')).toHaveCount(0);
+});
+
+test('a tab that was hidden before the passkey was turned on locks like any other', async ({
+  context,
+  page,
+  world,
+}) => {
+  const { user } = await world.household();
+  await addAuthenticator(page);
+  await signIn(page, appUrl(world), user);
+  await button(page, 'Not now').click();
+  await openSettings(page);
+  const second = await context.newPage();
+  await second.goto(appUrl(world));
+  await expect(text(second, 'Home').first()).toBeVisible();
+  await setVisibility(second, 'hidden');
+  await page.bringToFront();
+
+  await button(page, /Security/).click();
+  await page.getByRole('switch', { name: UNLOCK }).click();
+  await page.getByRole('radio', { name: 'At once' }).click();
+
+  await expect(async () => {
+    await setVisibility(second, 'visible');
+    await setVisibility(second, 'hidden');
+    expect(await second.getByText('Home').count()).toBe(0);
+  }).toPass();
+});
+
 test('the option is hidden with no authenticator, and at an IP address', async ({
   page,
   world,

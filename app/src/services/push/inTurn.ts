@@ -1,15 +1,14 @@
 import type { SystemAlerts } from './types';
 
+import { oneAtATime } from '@/utils/oneAtATime';
+
 /** Runs the calls that change notifications one at a time, so that a withdrawal cannot overtake a showing. */
 export function inTurn(system: SystemAlerts): SystemAlerts {
-  let last: Promise<unknown> = Promise.resolve();
+  const exclusively = oneAtATime();
   const queued =
     <Argument>(call: (argument: Argument) => Promise<void>) =>
-    (argument: Argument) => {
-      const result = last.then(() => call(argument));
-      last = result.catch(() => undefined);
-      return result;
-    };
+    (argument: Argument) =>
+      exclusively(() => call(argument));
   return {
     ...system,
     keepRunning: queued(system.keepRunning),

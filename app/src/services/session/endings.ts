@@ -1,10 +1,9 @@
 import type { Failure } from '@remote-alarm/protocol';
 import type { Reason } from '@/store/reducers/session/gate';
 import type { Context } from './context';
-import type { Held, TokenKeeper } from './tokens';
+import type { TokenKeeper } from './tokens';
 
 import { failureOf } from '@/data/failures';
-import { logOut, renewTokens } from '@/data/services/account';
 import { biometrics } from '@/services/biometrics';
 import { keystore } from '@/services/keystore';
 import { accountCleared } from '@/store/accountEvents';
@@ -12,21 +11,26 @@ import { recordChanged } from '@/store/reducers/session';
 import { BLANK_RECORD, sameAccount } from '@/store/reducers/session/record';
 
 import { succeeds } from './context';
+import { leaveBehind } from './leftBehind';
 import { readRecord, writeRecord } from './recordStorage';
 
 /** How a sign-in is taken up from storage, and the ways that it ends. Call these in a turn of the mutex. */
 export function createEndings(context: Context, tokens: TokenKeeper) {
-  const { client, dispatch, flushCache, move, record, save } = context;
+  const { dispatch, flushCache, move, record, save } = context;
 
   /** Each part is tried whatever becomes of the others, and a launch with no account tries again. */
   async function eraseAccount() {
-    const blank = { ...BLANK_RECORD, relayUrl: record().relayUrl };
+    const { account, relayUrl } = record();
+    const blank = { ...BLANK_RECORD, relayUrl };
     dispatch(recordChanged(blank));
     dispatch(accountCleared());
     await succeeds(writeRecord(blank));
     await Promise.all(
       [biometrics.remove(), keystore.clear(), flushCache()].map(succeeds),
     );
+    if (account) {
+      await leaveBehind(account);
+    }
   }
 
   async function wipe(reason?: Reason) {
@@ -60,12 +64,17 @@ export function createEndings(context: Context, tokens: TokenKeeper) {
     );
   }
 
-  /** True if another browser tab has signed in or out, and this one has now followed it. */
+  /** Takes up what another browser tab has stored. True if that has signed in or out. */
   async function followOtherTab() {
     const stored = await readRecord().catch(record);
-    const changed = stored.account?.signInId !== record().account?.signInId;
+    const { account } = record();
+    const changed = stored.account?.signInId !== account?.signInId;
     if (changed) {
       await load();
+    } else {
+      const { biometrics: mode, checkBeforeUnset, relockMs } = stored;
+      const settings = { biometrics: mode, checkBeforeUnset, relockMs };
+      dispatch(recordChanged({ ...record(), ...settings }));
     }
     return changed;
   }
@@ -85,11 +94,6 @@ export function createEndings(context: Context, tokens: TokenKeeper) {
     eraseAccount,
     followOtherTab,
     load,
-    /** Needs no turn: it only talks to the relay. */
-    async revoke({ refreshToken, relayUrl }: Held) {
-      const { token } = await renewTokens(client(relayUrl), refreshToken);
-      await logOut(client(relayUrl, token));
-    },
     wipe,
   };
 }

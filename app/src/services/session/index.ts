@@ -4,16 +4,20 @@ import type { Session } from './types';
 
 import { endsSignIn } from '@/data/failures';
 import { siteRemoved } from '@/store/accountEvents';
+import { linkChanged } from '@/store/reducers/connection';
 
 import { createAlertsToken } from './alertsToken';
 import { createAuthorisedClient } from './authorisedClient';
 import { createContext, succeeds } from './context';
+import { thisDevice } from './device';
 import { createEndings } from './endings';
+import { endLeftBehind } from './leftBehind';
 import { createLockSettings } from './lockSettings';
 import { createPasswordSignIn } from './passwordSignIn';
 import { isInFront, watchPresence } from './presence';
 import { createPrompts } from './prompts';
 import { createSavedCodes } from './savedCodes';
+import { createSignOut } from './signOut';
 import { createTokens } from './tokens';
 import { createUnlock } from './unlock';
 
@@ -28,11 +32,12 @@ export function createSession(needs: SessionNeeds): Session {
   const signInByPassword = createPasswordSignIn(context, tokens, endings);
   const unlock = createUnlock(context, tokens, prompts, endings);
   const { codes, dropSite } = createSavedCodes(context, prompts);
+  const { signOut, stopRetrying } = createSignOut(context, tokens, endings);
 
   let markLoaded: () => void;
   const loaded = new Promise<void>((resolve) => (markLoaded = resolve));
 
-  // A password sign-in ends the one that it replaces, which must not cost the new one.
+  // News of an earlier sign-in's end must not cost the one that has replaced it.
   function endUnlessReplaced(failure: Failure) {
     const { account } = record();
     void exclusively(async () => {
@@ -49,6 +54,12 @@ export function createSession(needs: SessionNeeds): Session {
     tokens.renewIfDue();
     if (gate().phase === 'locked' && isInFront()) {
       void unlock();
+    }
+  }
+
+  async function onOtherTabStored() {
+    if (await exclusively(endings.followOtherTab)) {
+      arrived();
     }
   }
 
@@ -79,32 +90,35 @@ export function createSession(needs: SessionNeeds): Session {
       await alertsToken();
       return notice;
     },
-    async signOut() {
-      const held = tokens.held();
-      await exclusively(() => endings.wipe());
-      if (held) {
-        await succeeds(endings.revoke(held));
-      }
-    },
+    signOut,
     start() {
-      const stops: Cancel[] = [
+      const stops: (Cancel | undefined)[] = [
         listen({
           actionCreator: siteRemoved,
           effect: ({ payload }) => void succeeds(dropSite(payload.siteId)),
         }),
+        listen({
+          actionCreator: linkChanged,
+          effect: ({ payload }) =>
+            void (payload === 'live' && succeeds(endLeftBehind(context, http))),
+        }),
+        stopRetrying,
         tokens.drop,
       ];
       let stopped = false;
       void exclusively(endings.load).then(() => {
         markLoaded();
         if (!stopped) {
-          stops.push(watchPresence(context, prompts, { arrived, stayedAway }));
+          stops.push(
+            watchPresence(context, prompts, { arrived, stayedAway }),
+            thisDevice.otherTabs?.hear(onOtherTabStored),
+          );
           arrived();
         }
       });
       return () => {
         stopped = true;
-        stops.forEach((stop) => stop());
+        stops.forEach((stop) => stop?.());
       };
     },
     token: tokens.current,

@@ -9,6 +9,7 @@ import { biometrics } from '@/services/biometrics';
 import { keystore } from '@/services/keystore';
 
 import { succeeds } from './context';
+import { leaveBehind } from './leftBehind';
 import { orNotStored } from './recordStorage';
 
 const ENROL_PROMPT = { fallback: 'Cancel', title: 'Lock Remote Alarm' };
@@ -40,7 +41,7 @@ export function createLockSettings(
     if (!held || !account) {
       throw new FailureError(LOCKED);
     }
-    return { ...held, email: account.user.email };
+    return { ...held, account };
   }
 
   async function dropUngatedCopy() {
@@ -61,13 +62,16 @@ export function createLockSettings(
       return reading.outcome;
     },
     async confirmWithPassword(password) {
-      const { email, relayUrl } = signedIn();
+      const { account, relayUrl } = signedIn();
       // A sign-in of its own, ended at once, leaves the live connection alone.
-      const { token } = await logIn(client(relayUrl), {
-        email,
+      const trial = await logIn(client(relayUrl), {
+        deviceId: account.signInId,
+        email: account.user.email,
         password,
       }).catch(blamePassword);
-      await succeeds(logOut(client(relayUrl, token)));
+      if (!(await succeeds(logOut(client(relayUrl, trial.token))))) {
+        await exclusively(() => leaveBehind(trial));
+      }
     },
     turnOff: () =>
       exclusively(async () => {
@@ -85,9 +89,9 @@ export function createLockSettings(
         }
       }),
     async turnOn() {
-      const { email, refreshToken } = signedIn();
+      const { account, refreshToken } = signedIn();
       const { outcome } = await prompts.show(() =>
-        biometrics.enrol(refreshToken, email, ENROL_PROMPT),
+        biometrics.enrol(refreshToken, account.user.email, ENROL_PROMPT),
       );
       await exclusively(async () => {
         const current = tokens.held()?.refreshToken === refreshToken;

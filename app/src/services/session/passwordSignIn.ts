@@ -15,12 +15,15 @@ import { sameAccount } from '@/store/reducers/session/record';
 
 import { succeeds } from './context';
 import { thisDevice } from './device';
+import { leaveBehind } from './leftBehind';
 import { readRecord, writeRecord } from './recordStorage';
 
 interface Keeping {
   mode: SessionRecord['biometrics'];
   notice?: SignInNotice;
   offer: boolean;
+  /** The keystore may hand out the earlier refresh token again. */
+  stale?: boolean;
 }
 
 /** After these the gate cannot be relied on, so it is set up afresh, with the user's consent. */
@@ -45,15 +48,15 @@ export function createPasswordSignIn(
       if (sound && (await succeeds(biometrics.replace(refreshToken)))) {
         return { mode, offer: false };
       }
-      await succeeds(biometrics.remove());
+      const removed = await succeeds(biometrics.remove());
       if (available) {
         // The token stays in memory until the offer is answered, so the lock never drops unasked.
-        return { mode, offer: true };
+        return { mode, offer: true, stale: !removed };
       }
     }
     const offer = available && mode === 'unasked';
     if (!(await succeeds(keystore.write('refreshToken', refreshToken)))) {
-      return { mode, notice: 'notKept', offer: false };
+      return { mode, notice: 'notKept', offer: false, stale: true };
     }
     return mode === 'on'
       ? { mode: 'unasked', notice: 'biometricsOff', offer }
@@ -68,11 +71,12 @@ export function createPasswordSignIn(
     const { refreshToken, signInId, token, user } = await logIn(
       client(relayUrl),
       {
+        // Not `replaces`: were the reply lost, the tokens held here would look revoked.
+        deviceId:
+          before.relayUrl === relayUrl ? before.account?.signInId : undefined,
         deviceName: nameSchema.safeParse(thisDevice.name()).data,
         email,
         password,
-        replaces:
-          before.relayUrl === relayUrl ? before.account?.signInId : undefined,
       },
     );
     const signedIn = { account: { signInId, user }, relayUrl };
@@ -81,8 +85,9 @@ export function createPasswordSignIn(
       tokens.drop();
       await endings.eraseAccount();
     }
-    await succeeds(keystore.remove('alertsToken'));
-    const { mode, notice, offer } = await keep(refreshToken);
+    const earlier = record().account;
+    const alertsTokenGone = await succeeds(keystore.remove('alertsToken'));
+    const { mode, notice, offer, stale } = await keep(refreshToken);
     const next = {
       ...record(),
       ...signedIn,
@@ -92,6 +97,10 @@ export function createPasswordSignIn(
     };
     // Full storage must not keep an owner from their alarm.
     const recorded = await succeeds(writeRecord(next));
+    // Ending a sign-in whose tokens are still stored would look like a revocation.
+    if (earlier && recorded && alertsTokenGone && !stale) {
+      await leaveBehind(earlier);
+    }
     tokens.hold(relayUrl, refreshToken, token);
     dispatch(recordChanged(next));
     move({ offer, type: 'passwordAccepted' });

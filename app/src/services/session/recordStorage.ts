@@ -7,6 +7,8 @@ import {
 } from '@/store/reducers/session/record';
 import { readRow, writeRow } from '@/store/storedRow';
 
+import { thisDevice } from './device';
+
 const FORMAT = { key: 'session', schema: sessionRecordSchema, version: 1 };
 
 export const NEWER_DATA = {
@@ -34,6 +36,7 @@ export async function writeRecord(record: SessionRecord) {
   if (!(await writeRow(FORMAT, record))) {
     throw new FailureError(NOT_STORED);
   }
+  thisDevice.otherTabs?.tell();
 }
 
 /** Puts a fault of the keystore in plain words. */

@@ -51,7 +51,7 @@ export interface Session extends Part {
   /** A socket was refused or ended by the relay with this failure. */
   rejected(failure: Failure): void;
   signIn(details: SignInDetails): Promise<SignInNotice | undefined>;
-  /** Wipes the device first, so that it works offline; then tells the relay if it can. */
+  /** Works offline. The relay is told when it can be reached. */
   signOut(): Promise<void>;
   /** A session token for a socket, refreshed first if there is none or it was rejected. */
   token(): Promise<string>;

@@ -16,6 +16,8 @@ export const USER_CODE = '1234';
 export const phaseOf = (app) => app.state().session.gate.phase;
 export const reaches = (app, phase) =>
   waitFor(() => expect(phaseOf(app)).toBe(phase));
+export const isLive = (app) =>
+  waitFor(() => expect(app.state().connection.link).toBe('live'));
 export const moveTo = (state) => act(async () => device.appState.set(state));
 export const siteNames = (app) =>
   selectSites(app.state()).map(({ name }) => name);
@@ -57,7 +59,7 @@ export async function signedInApp({ offer, platform = 'ios' } = {}) {
   if (offer) {
     await press(offer);
   }
-  await waitFor(() => expect(app.state().connection.link).toBe('live'));
+  await isLive(app);
   await app.runtime.session.alertsToken();
   await app.runtime.session.codes.save(household.site.id, {
     accessCode: household.panel.accessCode,
@@ -75,4 +77,13 @@ export async function leaveFor(app, ms) {
   await moveTo('background');
   await act(async () => app.clock.jump(ms));
   await moveTo('active');
+}
+
+/** Stays away long enough to lock, and cancels the prompt on the way back. */
+export async function lock(app) {
+  const prompted = keychain.prompts.length;
+  keychain.answer('cancel');
+  await leaveFor(app, 60_000);
+  await waitFor(() => expect(keychain.prompts).toHaveLength(prompted + 1));
+  await reaches(app, 'locked');
 }

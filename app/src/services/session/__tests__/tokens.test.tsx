@@ -11,9 +11,11 @@ import {
   biometricApp,
   countRequests,
   enterPassword,
+  isLive,
   itemNames,
   keychain,
   leaveFor,
+  lock,
   phaseOf,
   reaches,
   savedCode,
@@ -22,8 +24,6 @@ import {
   USER_CODE,
 } from './support';
 
-const isLive = (app) =>
-  waitFor(() => expect(app.state().connection.link).toBe('live'));
 const refreshes = (world) => countRequests(world, '/auth/refresh');
 
 /** The relay's clock runs ahead, so that the app does not see the expiry coming. */
@@ -137,9 +137,7 @@ it.each(['unlocked', 'locked'])(
   async (phase) => {
     const { app, site, user, world } = await biometricApp('android');
     if (phase === 'locked') {
-      keychain.answer('cancel');
-      await leaveFor(app, 60_000);
-      await reaches(app, 'locked');
+      await lock(app);
     }
 
     await world.admin.signOutUser(user.email);

@@ -3,16 +3,10 @@ import type { ThisDevice } from './types';
 import { Platform } from 'react-native';
 
 import Handset from '@/native/NativeHandset';
+import { oneAtATime } from '@/utils/oneAtATime';
 
 export const thisDevice: ThisDevice = {
-  createMutex() {
-    let last: Promise<unknown> = Promise.resolve();
-    return (task) => {
-      const result = last.then(task);
-      last = result.catch(() => undefined);
-      return result;
-    };
-  },
+  createMutex: oneAtATime,
   name() {
     if (Platform.OS === 'ios') {
       return Platform.isPad ? 'iPad' : 'iPhone';

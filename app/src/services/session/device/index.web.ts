@@ -17,16 +17,26 @@ const SYSTEMS: [RegExp, string][] = [
   [/Linux/, 'Linux'],
 ];
 
+const SHARED_NAME = 'remote-alarm.session';
+const channel = new BroadcastChannel(SHARED_NAME);
+
 const firstClaimed = (names: [RegExp, string][]) =>
   names.find(([pattern]) => pattern.test(navigator.userAgent))?.[1];
 
 export const thisDevice: ThisDevice = {
   createMutex: () => async (task) =>
-    await navigator.locks.request('remote-alarm.session', task),
+    await navigator.locks.request(SHARED_NAME, task),
   name() {
     const browser = firstClaimed(BROWSERS) ?? 'Browser';
     const system = firstClaimed(SYSTEMS);
     return system ? `${browser} on ${system}` : browser;
+  },
+  otherTabs: {
+    hear(listener) {
+      channel.addEventListener('message', listener);
+      return () => channel.removeEventListener('message', listener);
+    },
+    tell: () => channel.postMessage('written'),
   },
   ownRelay: location.origin,
   // A page has no such clock, so only the date shows it a sleep.

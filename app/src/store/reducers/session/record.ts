@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { BARS } from './gate';
 
-export const RELOCK_CHOICES_MS = [0, 60_000, 300_000] as const;
+const RELOCK_CHOICES_MS = [0, 60_000, 300_000] as const;
 export type RelockMs = (typeof RELOCK_CHOICES_MS)[number];
 
 /** What this device remembers about its sign-in. Nothing in it is secret, or opens anything. */
@@ -18,6 +18,8 @@ export const sessionRecordSchema = z.object({
   relockMs: z.literal(RELOCK_CHOICES_MS),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+
+export type Account = NonNullable<SessionRecord['account']>;
 
 export const BLANK_RECORD: SessionRecord = {
   biometrics: 'unasked',
