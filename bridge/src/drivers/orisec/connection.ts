@@ -146,6 +146,7 @@ export class Connection {
   private gone(): void {
     this.areaEvents.lostContact();
     this.itemEvents.lostContact();
+    this.setting.lostContact();
     if (this.published && !this.stopping) {
       this.listener.gone();
     }

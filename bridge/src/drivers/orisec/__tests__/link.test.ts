@@ -134,6 +134,19 @@ describe('a troubled link', () => {
     expect(rig.status().areas.map(({ arm }) => arm)).toEqual(['set', 'unset']);
   });
 
+  it('does not take an exit time found after an outage for its own', async () => {
+    const { emulator, panel, rig } = await startEmulated();
+    panel.configure({ exitSeconds: 60 });
+    await rig.run('set');
+    emulator.unplugged = true;
+    await pass(11_000);
+    panel.wall({ action: 'unset' });
+    panel.wall({ action: 'partSet', level: 'A' });
+    emulator.unplugged = false;
+    await pass(11_000);
+    expect(await rig.run('set')).toMatchObject({ reason: 'busy' });
+  });
+
   it('counts the panel as gone when it gives only part of its state', async () => {
     const { emulator, rig } = await startEmulated({ layout: 'office' });
     const matches = ({ id, start }) => id === Id.zoneStatus && start > 150;

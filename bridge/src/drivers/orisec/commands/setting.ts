@@ -49,6 +49,11 @@ export class Setting {
     }
   }
 
+  /** An exit time that is running when contact returns may be somebody else's. */
+  lostContact(): void {
+    this.exitModes.clear();
+  }
+
   observe({ areas }: Reading): void {
     for (const { id, phase } of areas) {
       if (phase !== 'exit' && !this.running) {
