@@ -28,6 +28,8 @@ export type Login = z.infer<typeof loginSchema>;
 export const refreshSchema = z.object({ refreshToken: tokenSchema });
 
 export const tokensSchema = z.object({
+  /** The same for all of a user's sign-ins. A browser seals saved codes under it, and never stores it. */
+  codesKey: tokenSchema.optional(),
   refreshToken: tokenSchema,
   signInId: idSchema,
   token: tokenSchema,

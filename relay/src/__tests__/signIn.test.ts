@@ -3,6 +3,7 @@ import { request } from '@remote-alarm/testkit';
 import { testWorld } from '@remote-alarm/testkit/vitest';
 import { expect, test } from 'vitest';
 
+import { openStore } from '../store/openStore';
 import { dial, drained, failure, MINUTE, post } from './support';
 
 const refresh = (world, { refreshToken }) =>
@@ -145,6 +146,40 @@ test("a new sign-in replaces the device's own earlier one, and never another use
 
   await post(world, '/auth/login', { ...ann, replaces: earlier.signInId });
   expect(await refresh(world, earlier)).toEqual(failure(401, 'tokenRevoked'));
+});
+
+test('the key to saved codes is one user’s own, and outlasts sign-outs and a new password', async () => {
+  const world = await testWorld();
+  const [ann, bob] = [await world.addUser(), await world.addUser()];
+  const logIn = async (user) => (await post(world, '/auth/login', user)).body;
+  const [first, second] = await Promise.all([logIn(ann), logIn(ann)]);
+  const { codesKey } = first;
+  const newPassword = 'another long one';
+
+  const change = { currentPassword: ann.password, newPassword };
+  await post(world, '/auth/password', change, first.token);
+
+  expect(codesKey).toMatch(/^[\w-]{43}$/);
+  expect(second.codesKey).toBe(codesKey);
+  expect((await refresh(world, first)).body.codesKey).toBe(codesKey);
+  expect((await logIn({ ...ann, password: newPassword })).codesKey).toBe(
+    codesKey,
+  );
+  expect((await logIn(bob)).codesKey).not.toBe(codesKey);
+});
+
+test('a sign-in from before there were such keys gets one at its next refresh', async () => {
+  const world = await testWorld();
+  const { tokens } = await world.signIn(await world.addUser());
+  const store = await openStore(world.store);
+  await store
+    .write('urgent', (sql) => sql.run('update users set "codesKey" = null', []))
+    .finally(() => store.close());
+
+  const { codesKey } = (await refresh(world, tokens)).body;
+
+  expect(codesKey).toHaveLength(43);
+  expect((await refresh(world, tokens)).body.codesKey).toBe(codesKey);
 });
 
 test('changing the password needs the current one, and ends the other sign-ins', async () => {

@@ -23,6 +23,15 @@ export const updatePassword = query(
     db.updateTable('users').set({ passwordHash }).where('id', '=', id),
 );
 
+export const fillCodesKey = query(
+  (db, { id, key }: { id: string; key: string }) =>
+    db
+      .updateTable('users')
+      .set(({ fn, val }) => ({ codesKey: fn.coalesce('codesKey', val(key)) }))
+      .where('id', '=', id)
+      .returning('codesKey'),
+);
+
 export const insertSignIn = query((db, row: SignInRow) =>
   db.insertInto('signIns').values(row),
 );
@@ -43,7 +52,7 @@ export const selectByRefreshHash = query((db, { hash }: { hash: string }) =>
   db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
-    .select(['signIns.id', 'email', 'lastUsedAt', 'userId'])
+    .select(['signIns.id', 'codesKey', 'email', 'lastUsedAt', 'userId'])
     .where('refreshHash', '=', hash),
 );
 

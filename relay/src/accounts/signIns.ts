@@ -21,6 +21,7 @@ import {
   randomSecret,
   slowHash,
 } from '../shared/secrets';
+import { codesKeyOf } from './codesKey';
 import { fromAddress, fromKnownDevice } from './passwordGuesses';
 import {
   deleteSignIn,
@@ -90,6 +91,7 @@ export async function signIn(
   if (!right || !user) {
     throw wrongCredentials();
   }
+  const codesKey = await codesKeyOf(writer, user);
 
   return commitWithNotice(writer, async (tx) => {
     // The password may have been changed while it was being checked.
@@ -111,7 +113,13 @@ export async function signIn(
       userId: user.id,
     });
     const token = await issueToken(tx, signInId, 'session');
-    return { refreshToken, signInId, token, user: { email, id: user.id } };
+    return {
+      codesKey,
+      refreshToken,
+      signInId,
+      token,
+      user: { email, id: user.id },
+    };
   });
 }
 
@@ -145,6 +153,7 @@ export async function refresh(
     throw lapsed();
   }
   return {
+    codesKey: await codesKeyOf(writer, { ...row, id: row.userId }),
     refreshToken,
     signInId: row.id,
     token: await renew(writer, row.id, 'session'),

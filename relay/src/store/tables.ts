@@ -7,6 +7,7 @@ type Json = string;
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
 export interface UserRow {
+  codesKey?: null | string;
   email: string;
   id: string;
   notificationSeq: number;
