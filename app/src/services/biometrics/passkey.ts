@@ -1,4 +1,4 @@
-import { AES_GCM, randomBytes } from '@/services/keystore/sealing';
+import { aesKeyFrom, randomBytes } from '@/services/keystore/sealing';
 
 /** Browser only: a passkey whose PRF output, given only to a verified user, is an AES key. */
 export interface Passkey {
@@ -14,11 +14,6 @@ const IP_ADDRESS = /^[\d.]+$|^\[/;
 const challenge = () => randomBytes(32);
 const prfOf = (credential: Credential | null) =>
   (credential as PublicKeyCredential).getClientExtensionResults().prf;
-const asKey = (output: BufferSource) =>
-  crypto.subtle.importKey('raw', output, AES_GCM, false, [
-    'decrypt',
-    'encrypt',
-  ]);
 
 export async function passkeysWork(): Promise<boolean> {
   // WebAuthn belongs to a domain, and refuses a page served from an IP address.
@@ -45,7 +40,7 @@ export async function keyFrom({ id, salt }: Passkey): Promise<CryptoKey> {
   if (!output) {
     throw new Error('The authenticator gave no PRF output');
   }
-  return asKey(output);
+  return aesKeyFrom(output);
 }
 
 /** Undefined if the authenticator turns out to have no PRF, which cannot be asked beforehand. */
@@ -76,5 +71,8 @@ export async function createPasskey(owner: string) {
   const passkey = { id: (credential as PublicKeyCredential).rawId, salt };
   // Some authenticators give their output only when asked a second time.
   const output = prf.results?.first;
-  return { key: await (output ? asKey(output) : keyFrom(passkey)), passkey };
+  return {
+    key: await (output ? aesKeyFrom(output) : keyFrom(passkey)),
+    passkey,
+  };
 }

@@ -6,6 +6,9 @@ export interface Sealed {
 
 export const AES_GCM = { length: 256, name: 'AES-GCM' };
 
+export const aesKeyFrom = (bytes: BufferSource) =>
+  crypto.subtle.importKey('raw', bytes, AES_GCM, false, ['decrypt', 'encrypt']);
+
 export const randomBytes = (length: number) =>
   crypto.getRandomValues(new Uint8Array(length));
 

@@ -1,7 +1,8 @@
 /** The format is in every name, so items of another version are never read, changed or removed. */
 export const ITEM_PREFIX = 'remote-alarm.v1.';
 
-export type ItemName = 'alertsToken' | 'refreshToken' | `codes.${string}`;
+type CodesName = `codes.${string}`;
+type ItemName = 'alertsToken' | 'refreshToken' | CodesName;
 
 /** Secrets that the device encrypts and hands to this app without a prompt. */
 export interface Keystore {
@@ -9,4 +10,12 @@ export interface Keystore {
   read(name: ItemName): Promise<string | undefined>;
   remove(name: ItemName): Promise<void>;
   write(name: ItemName, secret: string): Promise<void>;
+}
+
+/** The keystore's items that hold codes. `relayKey` comes with each password sign-in and refresh. */
+export interface CodeStore {
+  read(name: CodesName, relayKey?: string): Promise<string | undefined>;
+  /** Puts codes that an earlier release saved under the relay's key. */
+  upgrade(relayKey?: string): Promise<void>;
+  write(name: CodesName, codes: string, relayKey?: string): Promise<void>;
 }

@@ -31,7 +31,11 @@ export function createSession(needs: SessionNeeds): Session {
   const alertsToken = createAlertsToken(context, http);
   const signInByPassword = createPasswordSignIn(context, tokens, endings);
   const unlock = createUnlock(context, tokens, prompts, endings);
-  const { codes, dropSite } = createSavedCodes(context, prompts);
+  const { codes, dropSite, upgradeCodes } = createSavedCodes(
+    context,
+    tokens,
+    prompts,
+  );
   const { signOut, stopRetrying } = createSignOut(context, tokens, endings);
 
   let markLoaded: () => void;
@@ -62,6 +66,10 @@ export function createSession(needs: SessionNeeds): Session {
       arrived();
     }
   }
+
+  /** Both need the relay, and are tried again at the next connection. */
+  const tidyUp = () =>
+    Promise.allSettled([upgradeCodes(), endLeftBehind(context, http)]);
 
   function stayedAway() {
     if (record().biometrics === 'on') {
@@ -99,8 +107,7 @@ export function createSession(needs: SessionNeeds): Session {
         }),
         listen({
           actionCreator: linkChanged,
-          effect: ({ payload }) =>
-            void (payload === 'live' && succeeds(endLeftBehind(context, http))),
+          effect: ({ payload }) => void (payload === 'live' && tidyUp()),
         }),
         stopRetrying,
         tokens.drop,

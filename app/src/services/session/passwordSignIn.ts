@@ -68,17 +68,15 @@ export function createPasswordSignIn(
     await readRecord();
     await endings.followOtherTab();
     const before = record();
-    const { refreshToken, signInId, token, user } = await logIn(
-      client(relayUrl),
-      {
-        // Not `replaces`: were the reply lost, the tokens held here would look revoked.
-        deviceId:
-          before.relayUrl === relayUrl ? before.account?.signInId : undefined,
-        deviceName: nameSchema.safeParse(thisDevice.name()).data,
-        email,
-        password,
-      },
-    );
+    const granted = await logIn(client(relayUrl), {
+      // Not `replaces`: were the reply lost, the tokens held here would look revoked.
+      deviceId:
+        before.relayUrl === relayUrl ? before.account?.signInId : undefined,
+      deviceName: nameSchema.safeParse(thisDevice.name()).data,
+      email,
+      password,
+    });
+    const { refreshToken, signInId, user } = granted;
     const signedIn = { account: { signInId, user }, relayUrl };
 
     if (!sameAccount(before, { ...before, ...signedIn })) {
@@ -101,7 +99,7 @@ export function createPasswordSignIn(
     if (earlier && recorded && alertsTokenGone && !stale) {
       await leaveBehind(earlier);
     }
-    tokens.hold(relayUrl, refreshToken, token);
+    tokens.hold(relayUrl, refreshToken, granted);
     dispatch(recordChanged(next));
     move({ offer, type: 'passwordAccepted' });
     return recorded ? notice : 'notKept';

@@ -1,11 +1,13 @@
 import type { Context } from './context';
 import type { Prompts } from './prompts';
+import type { TokenKeeper } from './tokens';
 import type { SavedCodes } from './types';
 
 import { z } from 'zod';
 
 import { biometrics } from '@/services/biometrics';
 import { keystore } from '@/services/keystore';
+import { codeStore } from '@/services/keystore/codeStore';
 
 import { orNotStored } from './recordStorage';
 
@@ -18,9 +20,9 @@ type Codes = z.infer<typeof codesSchema>;
 const itemFor = (siteId: string) => `codes.${siteId}` as const;
 
 /** Codes that cannot be read count as not saved: the user is asked instead. */
-async function read(siteId: string): Promise<Codes> {
+async function read(siteId: string, relayKey?: string): Promise<Codes> {
   try {
-    const stored = await keystore.read(itemFor(siteId));
+    const stored = await codeStore.read(itemFor(siteId), relayKey);
     return codesSchema.parse(JSON.parse(stored ?? '{}'));
   } catch {
     return {};
@@ -29,16 +31,20 @@ async function read(siteId: string): Promise<Codes> {
 
 export function createSavedCodes(
   { exclusively, gate, record }: Context,
+  tokens: TokenKeeper,
   prompts: Prompts,
 ) {
+  const relayKey = () => tokens.held()?.codesKey;
+
   const savedUserCode = async (siteId: string) =>
-    (await exclusively(() => read(siteId))).userCode;
+    (await exclusively(() => read(siteId, relayKey()))).userCode;
 
   const change = (siteId: string, edit: (codes: Codes) => Codes) =>
     exclusively(async () => {
       if (record().account) {
-        const codes = JSON.stringify(edit(await read(siteId)));
-        await orNotStored(keystore.write(itemFor(siteId), codes));
+        const key = relayKey();
+        const codes = JSON.stringify(edit(await read(siteId, key)));
+        await orNotStored(codeStore.write(itemFor(siteId), codes, key));
       }
     });
 
@@ -76,5 +82,6 @@ export function createSavedCodes(
     codes,
     dropSite: (siteId: string) =>
       exclusively(() => keystore.remove(itemFor(siteId))),
+    upgradeCodes: () => exclusively(() => codeStore.upgrade(relayKey())),
   };
 }

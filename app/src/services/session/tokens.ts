@@ -1,4 +1,4 @@
-import type { Cancel, Failure } from '@remote-alarm/protocol';
+import type { Cancel, Failure, Tokens } from '@remote-alarm/protocol';
 import type { Context } from './context';
 import type { Stopwatch } from './stopwatch';
 
@@ -16,6 +16,7 @@ const RETRY_MS = 60_000;
 
 /** The secrets of an unlocked app. They are in memory only, and a lock lets go of them. */
 export interface Held {
+  codesKey?: string;
   refreshToken: string;
   relayUrl: string;
   renewal?: Promise<string>;
@@ -34,18 +35,16 @@ export function createTokens(
     cancelTimer = clock.after(ms, () => void succeeds(renew()));
   }
 
-  function adopt(owner: Held, token: string) {
+  function adopt(owner: Held, { codesKey, token }: Tokens) {
+    owner.codesKey = codesKey;
     owner.session = { age: startStopwatch(clock), token };
     renewIn(RENEW_AFTER_MS);
   }
 
   async function fetchToken(owner: Held) {
-    let token: string;
+    let granted: Tokens;
     try {
-      ({ token } = await renewTokens(
-        client(owner.relayUrl),
-        owner.refreshToken,
-      ));
+      granted = await renewTokens(client(owner.relayUrl), owner.refreshToken);
     } catch (error) {
       const failure = failureOf(error);
       if (held === owner && endsSignIn(failure)) {
@@ -60,8 +59,8 @@ export function createTokens(
     if (held !== owner) {
       throw new FailureError(LOCKED);
     }
-    adopt(owner, token);
-    return token;
+    adopt(owner, granted);
+    return granted.token;
   }
 
   /** Callers that ask together share one request. */
@@ -93,11 +92,11 @@ export function createTokens(
     },
     drop,
     held: () => held,
-    hold(relayUrl: string, refreshToken: string, token?: string) {
+    hold(relayUrl: string, refreshToken: string, granted?: Tokens) {
       drop();
       held = { refreshToken, relayUrl };
-      if (token) {
-        adopt(held, token);
+      if (granted) {
+        adopt(held, granted);
       }
     },
     /** For when timers may not have run, as after a sleep. */
