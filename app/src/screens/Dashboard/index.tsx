@@ -58,6 +58,7 @@ function Dashboard({ site }: { site: Site }) {
       onBack={navigation.goBack}
       onRefresh={lists.refresh}
       sendsCommands
+      showsAlarmAt={site.state === 'alarm' ? siteId : undefined}
       title={site.name}
       urgentNews={callForUnset(site)}
     >

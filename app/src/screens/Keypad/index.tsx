@@ -28,6 +28,7 @@ export default function KeypadScreen({
       scroll={!spec}
       subtitle={name}
       title="Keypad"
+      toastsAtFoot={false}
     >
       {spec ? (
         <Faceplate siteId={siteId} spec={spec} />

@@ -59,6 +59,7 @@ export default function SiteList({ besideSiteId }: Props) {
       large
       scroll={false}
       title="Sites"
+      toastsAtFoot={besideSiteId === undefined}
     >
       <FeedList
         empty={{

@@ -26,7 +26,8 @@ function showBanner(alert: Notification, onPress: () => void) {
   const showing = toastStage.read().showing?.kind ?? 'info';
   // Chatter must not push an alarm, or a command's outcome, off the screen.
   if (KINDS_BY_WEIGHT.indexOf(kind) >= KINDS_BY_WEIGHT.indexOf(showing)) {
-    toast({ kind, onPress, title: alert.title });
+    const alarmAt = alert.eventType === 'alarm' ? alert.siteId : undefined;
+    toast({ alarmAt, kind, onPress, title: alert.title });
   }
   if (alert.severity !== 'info') {
     haptics[alert.severity === 'alarm' ? 'error' : 'warning']();

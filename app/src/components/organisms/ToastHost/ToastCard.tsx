@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE, tintOf } from '@/assets/theme';
+import { MIN_TARGET, RADIUS, SPACE, tintOf } from '@/assets/theme';
 import { AppText, Card, Glyph } from '@/components/atoms';
 import { usePalette } from '@/hooks/theme';
 import { toastStage } from '@/services/toast';
@@ -19,17 +19,28 @@ const LOOKS = {
   warning: { icon: TriangleAlert, tone: 'fault' },
 } as const;
 
-type Props = { toast: Toast };
+export type ToastEdge = 'besideBack' | 'bottom' | 'top';
+
+type Props = { edge: ToastEdge; toast: Toast };
 
 export default function ToastCard({
+  edge,
   toast: { kind, message, onPress, title },
 }: Props) {
   const palette = usePalette();
-  const { top } = useSafeAreaInsets();
+  const { left, top } = useSafeAreaInsets();
   const { icon, tone } = LOOKS[kind];
+  const clearance = {
+    besideBack: {
+      paddingLeft: left + MIN_TARGET + SPACE.icon,
+      paddingTop: top + 8,
+    },
+    bottom: { paddingBottom: SPACE.icon },
+    top: { paddingTop: top + 8 },
+  }[edge];
 
   return (
-    <View style={[styles.lane, { paddingTop: top + 8 }]}>
+    <View style={[styles.lane, clearance]}>
       <Card
         accessibilityHint={onPress ? 'Opens it' : 'Dismisses this message'}
         label={[title, message].filter(Boolean).join('. ')}

@@ -1,4 +1,5 @@
-import type { Toast } from '@/services/toast';
+import type { ShownToast } from '@/services/toast';
+import type { ToastEdge } from './ToastCard';
 
 import { systemClock } from '@remote-alarm/protocol';
 import { useCallback, useEffect, useRef } from 'react';
@@ -9,18 +10,16 @@ import { toastStage } from '@/services/toast';
 
 import ToastCard from './ToastCard';
 
-function readingTimeMs({ kind, message = '', onPress, title }: Toast) {
-  const least = kind === 'success' && !onPress ? 2200 : 4500;
-  return Math.min(least + 40 * (title.length + message.length), 9000);
-}
-
-type Props = { toast: Toast };
+type Props = { edge: ToastEdge; toast: ShownToast };
 
 /** Slides one toast in, and out again when it has been read. */
-export default function ToastFlash({ toast }: Props) {
+export default function ToastFlash({ edge, toast }: Props) {
   const still = useReducedMotion();
   const flash = useRef<FlashMessage>(null);
-  const card = useCallback(() => <ToastCard toast={toast} />, [toast]);
+  const card = useCallback(
+    () => <ToastCard edge={edge} toast={toast} />,
+    [edge, toast],
+  );
 
   useEffect(() => {
     flash.current?.showMessage({
@@ -29,7 +28,7 @@ export default function ToastFlash({ toast }: Props) {
       onHide: () => flash.current && toastStage.clear(),
     });
     // The library's own timer can outlive its component.
-    return systemClock.after(readingTimeMs(toast), () =>
+    return systemClock.after(toast.endsAt - systemClock.monotonic(), () =>
       flash.current?.hideMessage(),
     );
   }, [toast]);
@@ -40,7 +39,7 @@ export default function ToastFlash({ toast }: Props) {
       autoHide={false}
       canRegisterAsDefault={false}
       MessageComponent={card}
-      position="top"
+      position={edge === 'bottom' ? 'bottom' : 'top'}
       ref={flash}
     />
   );

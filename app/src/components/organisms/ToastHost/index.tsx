@@ -4,7 +4,7 @@ import { useEffect, useId, useSyncExternalStore } from 'react';
 import { useStore } from 'react-redux';
 
 import { TapShield } from '@/components/atoms';
-import { toastStage } from '@/services/toast';
+import { drawerOf, toastStage } from '@/services/toast';
 import { selectIsUnlocked } from '@/store/reducers/session';
 
 import ToastFlash from './ToastFlash';
@@ -13,10 +13,8 @@ import ToastFlash from './ToastFlash';
 export default function ToastHost() {
   const id = useId();
   const store = useStore<RootState>();
-  const { hosts, showing } = useSyncExternalStore(
-    toastStage.watch,
-    toastStage.read,
-  );
+  const stage = useSyncExternalStore(toastStage.watch, toastStage.read);
+  const { hosts, showing } = stage;
 
   useEffect(() => toastStage.addHost(id), [id]);
 
@@ -37,7 +35,13 @@ export default function ToastHost() {
       <>
         {/* A dialog has just opened or closed, so the rest of a double tap would hit another button. */}
         <TapShield />
-        {showing && <ToastFlash key={showing.id} toast={showing} />}
+        {showing && drawerOf(stage) === id && (
+          <ToastFlash
+            edge={hosts.length > 1 ? 'top' : 'besideBack'}
+            key={showing.id}
+            toast={showing}
+          />
+        )}
       </>
     )
   );

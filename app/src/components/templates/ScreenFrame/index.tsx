@@ -17,6 +17,7 @@ import { TapShield } from '@/components/atoms';
 import { PullToRefresh, TitleBar } from '@/components/molecules';
 import { HelpButton } from '@/components/organisms';
 import StatusBanners from '@/components/organisms/StatusBanners';
+import ToastSlot from '@/components/organisms/ToastHost/ToastSlot';
 import { usePalette } from '@/hooks/theme';
 
 type Props = {
@@ -38,8 +39,12 @@ type Props = {
   scroll?: boolean;
   /** One tap here acts on the panel, so none counts just after the screen has come or moved. */
   sendsCommands?: boolean;
+  /** A site whose alarm the content shows. */
+  showsAlarmAt?: string;
   subtitle?: string;
   title: string;
+  /** False keeps toasts at the top, for keys at the foot, or leaves them to the pane beside. */
+  toastsAtFoot?: boolean;
   /** News at the top that must be seen. Each new value scrolls back to it. */
   urgentNews?: string;
 };
@@ -54,6 +59,8 @@ export default function ScreenFrame({
   onRefresh,
   scroll = true,
   sendsCommands,
+  showsAlarmAt,
+  toastsAtFoot = true,
   urgentNews,
   ...titleBar
 }: Props) {
@@ -116,6 +123,7 @@ export default function ScreenFrame({
           ) : (
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
+          {toastsAtFoot && inFront && <ToastSlot showsAlarmAt={showsAlarmAt} />}
           {sendsCommands && inFront && <TapShield key={urgentNews} />}
         </View>
         {Boolean(footer) && (
