@@ -159,3 +159,24 @@ test('the Tab key never reaches the controls of a tab that is out of sight', asy
   expect(reached).toContain('Gate');
   expect(reached).not.toContain('Full set');
 });
+
+test('Space presses a switch, a filter and a tab, once each', async ({
+  page,
+  world,
+}) => {
+  const { standIn } = await openTab(page, world, 'Outputs');
+  const porch = page.getByRole('switch', { name: 'Porch light' });
+  await expect(porch).toBeEnabled();
+  await porch.press('Space');
+  await expect(porch).toBeChecked();
+
+  await page.getByRole('tab', { name: 'Events' }).press('Space');
+  const alarms = page.getByRole('checkbox', { name: 'Alarm' });
+  await alarms.focus();
+  await page.keyboard.down('Space');
+  await page.keyboard.down('Space');
+  await page.keyboard.up('Space');
+
+  await expect(alarms).toBeChecked();
+  expect(standIn.inspect().commands).toEqual([{ kind: 'output' }]);
+});

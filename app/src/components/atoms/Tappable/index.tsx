@@ -6,9 +6,12 @@ import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET } from '@/assets/theme';
 import { usePalette } from '@/hooks/theme';
 
-type Props = Omit<PressableProps, 'children' | 'style'> & {
+import { pressedBySpace } from './spaceKey';
+
+type Props = Omit<PressableProps, 'children' | 'onPress' | 'style'> & {
   children: ReactNode;
   label: string;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -25,6 +28,7 @@ export default function Tappable({
       aria-label={label}
       role={role}
       {...rest}
+      {...(role !== 'button' && !rest.disabled && pressedBySpace(rest.onPress))}
       style={({ pressed }) => [
         styles.target,
         { outlineColor: palette.primary },
