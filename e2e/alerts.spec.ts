@@ -76,7 +76,7 @@ test('an alarm notifies from a hidden tab, and a click opens its event and reads
 
   await expect(text(page, '7 · Smoke')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /^Read alarm: Home: /)).toBeVisible();
+  await expect(button(page, /^Read alarm: Home, /)).toBeVisible();
   await expect(
     page.getByRole('tab', { exact: true, name: 'Inbox' }),
   ).toBeVisible();
@@ -116,7 +116,7 @@ test('without permission the inbox fills, and Settings says what is missing', as
   panel.standIn.configure({ mains: false });
 
   await expect(page.getByTestId('toast')).toContainText('Home: ');
-  await expect(button(page, /^Unread warning: Home: /)).toBeVisible();
+  await expect(button(page, /^Unread warning: Home, /)).toBeVisible();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(text(page, 'Notifications are off')).toBeVisible();
 });

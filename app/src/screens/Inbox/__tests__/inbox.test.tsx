@@ -61,6 +61,20 @@ it('shows a banner that names site, area and zone, and opens the event from it',
   expect(notifications.raised).toEqual([]);
 });
 
+it('shows no banner for an alarm on that site’s own dashboard, but does for another site’s', async () => {
+  const started = await alertingApp();
+  const office = await addSecondSite(started);
+  await press(/^Home,/);
+
+  await started.panel.standIn.setZone(8, 'active');
+  await holds(started.app, 1);
+  await screen.findByLabelText(/^Live: Alarm, .*Panic button/);
+  expect(screen.queryByTestId('toast')).toBeNull();
+
+  await office.panel.standIn.setZone(8, 'active');
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/^Office: /);
+});
+
 it('names the other keyholder who unset, and shows no banner for what the user just did', async () => {
   const { app, panel, site, world } = await alertingApp();
   const other = await world.addUser('keyholder@example.com');
@@ -77,7 +91,7 @@ it('names the other keyholder who unset, and shows no banner for what the user j
   await openTab(/^Inbox/);
   await waitFor(() =>
     expect(rows()[0]).toMatch(
-      /Home: .* unset by keyholder@example.com from the app/,
+      /Home, .* unset by keyholder@example.com from the app/,
     ),
   );
 });
@@ -104,7 +118,7 @@ it('keeps one alarm above the chatter after ten reconnections, with a tab for ea
 
   await openTab('Inbox, 5 unread');
   await waitFor(() => expect(rows()).toHaveLength(5));
-  expect(rows()[0]).toMatch(/^Unread alarm: Home: .*Panic button/);
+  expect(rows()[0]).toMatch(/^Unread alarm: Home, .*Panic button/);
   expect(
     device.haptics.felt.filter((felt) => felt === 'notificationError'),
   ).toHaveLength(1);
@@ -130,7 +144,9 @@ it('holds an alarm that came and was unset while the phone was offline, still un
 
   await openTab('Inbox, 3 unread');
   await waitFor(() => expect(rows()).toHaveLength(3));
-  expect(rows()[0]).toMatch(/^Unread alarm: Home: .*Landing/);
+  expect(rows()[0]).toMatch(/^Unread alarm: Home, .*Landing/);
+  screen.getByText('Alarm in House: Landing (zone 4)');
+  screen.getByText(/^Home · Alarm · \d/);
 });
 
 it('opens offline with its age, and tells the relay later what was read', async () => {
@@ -207,7 +223,7 @@ it('raises nothing from before the sign-in, and finds a quiet site behind a nois
   await openTab('Home, 1 unread');
 
   await waitFor(() =>
-    expect(rows()).toEqual([expect.stringMatching(/^Unread activity: Home: /)]),
+    expect(rows()).toEqual([expect.stringMatching(/^Unread activity: Home, /)]),
   );
 });
 
