@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   dot: { borderRadius: RADIUS.round, height: 8, width: 8 },
   end: { marginLeft: 'auto' },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   spread: { justifyContent: 'space-between' },
   stripe: { borderRadius: RADIUS.round, width: 4 },
   wrap: { columnGap: SPACE.row, flexWrap: 'wrap', rowGap: SPACE.tight },

@@ -28,7 +28,8 @@ export default function TitleBar({
         {title !== '' && (
           <AppText
             maxFontSizeMultiplier={1.4}
-            numberOfLines={1}
+            // Two sites' names may differ only at the end.
+            numberOfLines={subtitle || large ? 1 : 2}
             role="heading"
             variant={large ? 'pageTitle' : 'barTitle'}
           >

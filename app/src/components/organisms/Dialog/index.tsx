@@ -8,6 +8,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -15,7 +16,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCRIM, SPACE } from '@/assets/theme';
-import { AppText, Card, IconDisc } from '@/components/atoms';
+import { Card, IconDisc } from '@/components/atoms';
+import { CenteredHeading } from '@/components/molecules';
 import { useBreakpoint } from '@/hooks/theme';
 
 import PrivacyCover from '../PrivacyCover';
@@ -46,6 +48,8 @@ export default function Dialog({
   visible = true,
 }: Props) {
   const insets = useSafeAreaInsets();
+  // Left to itself, the modal keeps its backdrop's size when a browser is resized.
+  const { height, width } = useWindowDimensions();
   const { isNarrow } = useBreakpoint();
   // The modal takes 0 to mean its default.
   const fadeMs = useReducedMotion() ? 1 : 200;
@@ -67,6 +71,8 @@ export default function Dialog({
       backdropColor={SCRIM.color}
       backdropOpacity={SCRIM.opacity}
       backdropTransitionInTiming={fadeMs}
+      deviceHeight={height}
+      deviceWidth={width}
       isVisible
       onBackButtonPress={() => onClose()}
       onBackdropPress={() => onClose()}
@@ -89,19 +95,14 @@ export default function Dialog({
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            <View style={styles.heading}>
-              {icon && !isNarrow && (
-                <IconDisc icon={icon} size={56} tone={tone} />
-              )}
-              <AppText centered role="heading" variant="dialogTitle">
-                {title}
-              </AppText>
-              {Boolean(message) && (
-                <AppText centered color="muted" variant="bodySmall">
-                  {message}
-                </AppText>
-              )}
-            </View>
+            <CenteredHeading
+              emblem={
+                icon &&
+                !isNarrow && <IconDisc icon={icon} size={56} tone={tone} />
+              }
+              message={message}
+              title={title}
+            />
             {children}
           </ScrollView>
           {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
@@ -125,7 +126,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.row,
     paddingTop: 24,
   },
-  heading: { alignItems: 'center', gap: SPACE.row },
   modal: { margin: 0 },
   stage: {
     alignItems: 'center',
