@@ -10,8 +10,8 @@ import {
   text,
 } from './support/fixtures';
 
-async function openTab(page, world, tab) {
-  const household = await world.household();
+async function openTab(page, world, tab, options?) {
+  const household = await world.household(options);
   await signIn(page, appUrl(world), household.user);
   await button(page, /^Home,/).click();
   await page.getByRole('tab', { name: tab }).click();
@@ -179,4 +179,22 @@ test('Space presses a switch, a filter and a tab, once each', async ({
 
   await expect(alarms).toBeChecked();
   expect(standIn.inspect().commands).toEqual([{ kind: 'output' }]);
+});
+
+test('a long list keeps its place, and draws no more rows, while another screen covers it', async ({
+  page,
+  world,
+}) => {
+  await openTab(page, world, 'Zones', { layout: 'office' });
+  const drawnRows = page.locator('[aria-label*=", zone "]');
+  const farRow = button(page, /, zone 70, /);
+  await button(page, /, zone 1, /).hover();
+  await page.mouse.wheel(0, 6000);
+  await farRow.click();
+  await expect(text(page, 'Zone history')).toBeVisible();
+
+  await button(page, 'Back').click();
+
+  await expect(farRow).toBeInViewport();
+  expect(await drawnRows.count()).toBeLessThan(50);
 });
