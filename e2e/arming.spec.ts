@@ -16,6 +16,12 @@ import {
 const heroReads = (page: Page, words: RegExp) =>
   expect(page.getByTestId('status-hero')).toHaveAccessibleName(words);
 
+async function partSet(page: Page, level: string) {
+  await button(page, 'Part set').click();
+  await button(page, `Part set ${level}`).click();
+  await heroReads(page, new RegExp(`^Live: Part set ${level}`));
+}
+
 async function openDashboard(page: Page, world: World) {
   const { panel, user } = await world.household();
   await signIn(page, appUrl(world), user);
@@ -45,9 +51,7 @@ test('an owner sets, unsets and part sets, each time after the panel has acked',
   await page.keyboard.press('Enter');
   await heroReads(page, /^Live: Unset/);
 
-  await button(page, 'Part set').click();
-  await button(page, 'Part set B').click();
-  await heroReads(page, /^Live: Part set B/);
+  await partSet(page, 'B');
   expect(standIn.inspect().commands.map(({ kind }) => kind)).toEqual([
     'set',
     'unset',
@@ -119,8 +123,28 @@ test('the second half of a double tap on a site presses nothing on its dashboard
   await tapAt(page, await button(page, 'Full set').boundingBox());
 
   await page.clock.resume();
-  await button(page, 'Part set').click();
-  await button(page, 'Part set A').click();
-  await heroReads(page, /^Live: Part set A/);
+  await partSet(page, 'A');
+  expect(panel.standIn.inspect().commands).toEqual([{ kind: 'partSet' }]);
+});
+
+test('a tap aimed at a button does not press the one that a banner has just moved there', async ({
+  page,
+  world,
+}) => {
+  const { panel, phone, user } = await world.household();
+  const yard = await world.addPanel();
+  await world.addSite(phone, yard, { name: 'Yard' });
+  await signIn(page, appUrl(world), user);
+  await button(page, /^Home, Unset, Online/).click();
+  await button(page, 'Unset').hover();
+  const aimedAt = await button(page, 'Unset').boundingBox();
+  await holdTime(page);
+
+  yard.standIn.setZone(8, 'active');
+  await button(page, 'Alarm at Yard').waitFor();
+  await tapAt(page, aimedAt);
+
+  await page.clock.resume();
+  await partSet(page, 'A');
   expect(panel.standIn.inspect().commands).toEqual([{ kind: 'partSet' }]);
 });

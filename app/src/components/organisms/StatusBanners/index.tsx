@@ -1,28 +1,17 @@
-import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
-import { useReachability } from '@/hooks/connection/useReachability';
-import { SiteScope } from '@/navigation/siteScope';
 import { useAppSelector } from '@/store/hooks';
-import { isCutOff } from '@/store/reducers/connection';
 import { selectIsUnlocked } from '@/store/reducers/session';
-import { selectSitesInAlarm } from '@/store/reducers/sites';
 
 import AlarmBanner from './AlarmBanner';
 import ConnectionBanner from './ConnectionBanner';
+import { useBanners } from './useBanners';
 
 export default function StatusBanners() {
   const unlocked = useAppSelector(selectIsUnlocked);
-  const reachability = useReachability();
-  const openSiteId = useContext(SiteScope);
-  const onDashboard = useContext(NavigationRouteContext)?.name === 'Overview';
-  // A site's own dashboard already shows its alarm.
-  const [first, ...others] = useAppSelector(selectSitesInAlarm).filter(
-    ({ id }) => !(onDashboard && id === openSiteId),
-  );
-  const cutOff = isCutOff(reachability);
+  const { alarms, cutOff } = useBanners();
+  const [first, ...others] = alarms;
 
   if (!unlocked || (!first && !cutOff)) {
     return null;
@@ -30,7 +19,7 @@ export default function StatusBanners() {
   return (
     <View style={styles.stack}>
       {first && <AlarmBanner first={first} others={others} />}
-      {cutOff && <ConnectionBanner cause={reachability} />}
+      {cutOff && <ConnectionBanner cause={cutOff} />}
     </View>
   );
 }

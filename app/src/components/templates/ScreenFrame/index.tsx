@@ -13,12 +13,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACE } from '@/assets/theme';
-import { TapShield } from '@/components/atoms';
 import { PullToRefresh, TitleBar } from '@/components/molecules';
 import { HelpButton } from '@/components/organisms';
 import StatusBanners from '@/components/organisms/StatusBanners';
 import ToastSlot from '@/components/organisms/ToastHost/ToastSlot';
 import { usePalette } from '@/hooks/theme';
+
+import CommandShield from './CommandShield';
 
 type Props = {
   /** IconButtons, left of the "?". */
@@ -124,7 +125,7 @@ export default function ScreenFrame({
             <View style={[styles.column, styles.fill]}>{children}</View>
           )}
           {toastsAtFoot && inFront && <ToastSlot showsAlarmAt={showsAlarmAt} />}
-          {sendsCommands && inFront && <TapShield key={urgentNews} />}
+          {sendsCommands && inFront && <CommandShield key={urgentNews} />}
         </View>
         {Boolean(footer) && (
           <View style={[styles.column, styles.footer]}>{footer}</View>
