@@ -49,7 +49,7 @@ export async function atOverview() {
   };
 }
 
-export async function openKeypad() {
+async function openKeypad() {
   await press('Keypad');
   await displayShows(/Home/);
 }

@@ -1,6 +1,5 @@
 import type { EventType } from '@remote-alarm/protocol';
-import type { LucideIcon } from 'lucide-react-native';
-import type { Tone } from '@/assets/theme';
+import type { StateLook } from './alarmWords';
 
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
@@ -11,10 +10,7 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import { STATE_LOOKS } from './alarmWords';
 
-export const EVENT_LOOKS: Record<
-  EventType,
-  { icon: LucideIcon; label: string; tone: Tone }
-> = {
+export const EVENT_LOOKS: Record<EventType, StateLook> = {
   alarm: STATE_LOOKS.alarm,
   fault: STATE_LOOKS.fault,
   fog: { icon: CloudFog, label: 'Fog', tone: 'primary' },

@@ -1,6 +1,5 @@
 import type { ZoneState, ZoneType } from '@remote-alarm/protocol';
-import type { LucideIcon } from 'lucide-react-native';
-import type { Tone } from '@/assets/theme';
+import type { StateLook } from './alarmWords';
 
 import Activity from 'lucide-react-native/icons/activity';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
@@ -11,23 +10,21 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Flame from 'lucide-react-native/icons/flame';
 import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import Radar from 'lucide-react-native/icons/radar';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Siren from 'lucide-react-native/icons/siren';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-type Look = { icon: LucideIcon; label: string };
+import { EVENT_LOOKS } from './eventWording';
 
-export const ZONE_STATE_LOOKS: Record<ZoneState, Look & { tone: Tone }> = {
+export const ZONE_STATE_LOOKS: Record<ZoneState, StateLook> = {
   active: { icon: Activity, label: 'Active', tone: 'set' },
   closed: { icon: DoorClosed, label: 'Closed', tone: 'unset' },
-  fault: { icon: TriangleAlert, label: 'Fault', tone: 'fault' },
+  fault: EVENT_LOOKS.fault,
   omitted: { icon: CircleSlash, label: 'Omitted', tone: 'partSet' },
   open: { icon: DoorOpen, label: 'Open', tone: 'fault' },
-  tamper: { icon: ShieldAlert, label: 'Tamper', tone: 'alarm' },
-  unknown: { icon: CircleQuestionMark, label: 'Unknown', tone: 'offline' },
+  tamper: EVENT_LOOKS.tamper,
+  unknown: EVENT_LOOKS.unknown,
 };
 
-export const ZONE_TYPE_LOOKS: Record<ZoneType, Look> = {
+export const ZONE_TYPE_LOOKS: Record<ZoneType, Omit<StateLook, 'tone'>> = {
   '24h': { icon: Clock, label: '24 hour' },
   entry: { icon: DoorClosed, label: 'Entry' },
   fire: { icon: Flame, label: 'Fire' },

@@ -5,7 +5,7 @@ extend([a11yPlugin]);
 
 export const MIN_TEXT_CONTRAST = 4.5;
 export const MIN_OUTLINE_CONTRAST = 3;
-export const BLACK = '#000000';
+const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 
 export const contrast = (one: string, other: string) =>

@@ -1,4 +1,4 @@
-export { default as AsOfNote } from './AsOfNote';
+export { default as CenteredHeading } from './CenteredHeading';
 export { default as ChoiceGroup } from './ChoiceGroup';
 export { default as EmptyNotice } from './EmptyNotice';
 export { default as FactLine } from './FactLine';

@@ -20,7 +20,7 @@ import {
 } from '@/store/reducers/inbox';
 import { selectSites } from '@/store/reducers/sites';
 
-export const siteOfScope = (scope: string) =>
+const siteOfScope = (scope: string) =>
   scope === ALL_SITES ? undefined : scope;
 
 /** Keeps the inbox equal to the relay's, and the relay told of what was read here. */

@@ -1,25 +1,44 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
+import { AppText, Glyph } from '@/components/atoms';
 import { useReachability } from '@/hooks/connection/useReachability';
+import { useToday } from '@/hooks/history/useToday';
+import { isCutOff } from '@/store/reducers/connection';
+import { whenText } from '@/utils/time';
 
-import AsOfNote from '../AsOfNote';
-
-type Props = { asOf: string | undefined; reason?: string };
+type Props = {
+  /** Undefined while the data is live, and nothing is drawn. */
+  asOf: string | undefined;
+  reason?: string;
+};
 
 /** An "as of" pinned above a list, so that it cannot scroll away from what it qualifies. */
 export default function StaleLine({ asOf, reason }: Props) {
-  const reachability = useReachability();
-  const bannerSaysWhy =
-    reachability !== 'live' && reachability !== 'connecting';
-  const lead = reason && !bannerSaysWhy ? `${reason} · as of` : undefined;
-  return asOf ? (
+  const today = useToday();
+  const bannerSaysWhy = isCutOff(useReachability());
+  if (!asOf) {
+    return null;
+  }
+  const lead = reason && !bannerSaysWhy ? `${reason} ·` : 'Last known,';
+  return (
     <View style={styles.line}>
-      <AsOfNote at={asOf} lead={lead} />
+      <Glyph color="muted" icon={Clock} size={14} />
+      <AppText color="muted" style={styles.words} variant="caption">
+        {`${lead} as of ${whenText(asOf, today)}`}
+      </AppText>
     </View>
-  ) : null;
+  );
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: SPACE.gutter, paddingVertical: 6 },
+  line: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: 6,
+  },
+  words: { flexShrink: 1 },
 });
