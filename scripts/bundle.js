@@ -8,6 +8,15 @@ const { dependencies, version } = JSON.parse(
   readFileSync(join(root, 'package.json'), 'utf8'),
 );
 
+/** `import { z }` would keep all of zod's translations, which are half of its size. */
+const englishZod = {
+  name: 'english-zod',
+  setup: (bundler) =>
+    bundler.onLoad({ filter: /zod.v4.locales.index\.js$/ }, () => ({
+      contents: "export { default as en } from './en.js';",
+    })),
+};
+
 /** Bundles Node programs as the package ships them. */
 export const bundle = (entryPoints, outdir) =>
   build({
@@ -25,7 +34,8 @@ export const bundle = (entryPoints, outdir) =>
     logLevel: 'warning',
     outdir,
     platform: 'node',
-    // Keeps the relay in a chunk that a bridge never loads.
+    plugins: [englishZod],
+    // Each command then loads only its own part.
     splitting: true,
     target: 'node20',
   });
