@@ -31,7 +31,13 @@ function causeOf(error: unknown): string {
   if (error instanceof AggregateError && !error.message) {
     return causeOf(error.errors[0]);
   }
-  return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof Error)) {
+    return String(error);
+  }
+  // The relay keeps the detail, such as a refused certificate, from its clients.
+  return 'code' in error && error.code === 'storeUnavailable' && error.cause
+    ? `${error.message} (${causeOf(error.cause)})`
+    : error.message;
 }
 
 export function exitWithMistake(error: unknown): never {

@@ -46,6 +46,7 @@ test.each([
   ['probe', 'REMOTE_ALARM_DRIVER', { env: { REMOTE_ALARM_DRIVER: 'other' } }],
   ['restore missing.sqlite', 'missing.sqlite', {}],
   [`${BRIDGE} http://relay.invalid`, 'https://', {}],
+  [`${BRIDGE} localhost --address 127.0.0.1`, '--driver orisec', {}],
   [`${BRIDGE} localhost`, 'REMOTE_ALARM_BRIDGE_SECRET', {}],
   [
     `${BRIDGE} localhost`,
@@ -56,6 +57,21 @@ test.each([
   expect(await commandLine().run(line.split(' '), options)).toEqual(
     oneLineNaming(cause),
   );
+});
+
+test('a database that cannot be reached is named, and its password is not', async () => {
+  const cli = commandLine();
+  const relay = await cli.serve();
+  await relay.stop();
+  const { host } = new URL(relay.url);
+  const ended = await cli.run([
+    'user',
+    'list',
+    '--database-url',
+    `postgres://relay:hidden@${host}/relay`,
+  ]);
+  expect(ended).toEqual(oneLineNaming(`cannot be reached.*${host}`));
+  expect(ended.stderr).not.toContain('hidden');
 });
 
 test('a port in use is named', async () => {

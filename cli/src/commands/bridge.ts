@@ -1,6 +1,6 @@
+import type { STAND_IN_LAYOUTS } from '@remote-alarm/bridge';
 import type { loadOrisecDriver } from '../orisec';
 
-import { STAND_IN_LAYOUTS } from '@remote-alarm/bridge';
 import { panelIdSchema, relayAddressSchema } from '@remote-alarm/protocol';
 import { Option } from 'commander';
 
@@ -8,13 +8,15 @@ import { EnvironmentCommand } from '../environment';
 import { dataFolder, logLevelOption, parsedBy, portNumber } from '../options';
 import { addOrisecOptions } from '../orisec';
 
+// Named here, since importing the drivers would slow every other command.
 const DRIVER_NAMES = ['orisec', 'stand-in'] as const;
+const LAYOUTS: typeof STAND_IN_LAYOUTS = ['home', 'office', 'vehicle'];
 
 export type BridgeOptions = Parameters<typeof loadOrisecDriver>[0] & {
   controlPort?: number;
   data?: string;
   driver: (typeof DRIVER_NAMES)[number];
-  layout: (typeof STAND_IN_LAYOUTS)[number];
+  layout: (typeof LAYOUTS)[number];
   logLevel: string;
   panel: string;
   relay: string;
@@ -47,7 +49,7 @@ export function bridgeCommand() {
     )
     .addOption(
       new Option('--layout <name>', 'stand-in: its zones and areas')
-        .choices(STAND_IN_LAYOUTS)
+        .choices(LAYOUTS)
         .default('home'),
     )
     .option(
@@ -57,7 +59,17 @@ export function bridgeCommand() {
     )
     .addOption(logLevelOption());
   addOrisecOptions(command);
-  return command.action(async (options: BridgeOptions) =>
-    (await import('../onDemand/runBridge')).runBridge(options),
-  );
+  return command.action(async (options: BridgeOptions) => {
+    // Otherwise the app would show a pretend panel as set while the real one is not.
+    if (
+      options.driver === 'stand-in' &&
+      command.getOptionValueSource('address') === 'cli'
+    ) {
+      throw new Error(
+        'The stand-in never reaches a real panel. Give --driver orisec, or leave --address out',
+      );
+    }
+    const { runBridge } = await import('../onDemand/runBridge');
+    await runBridge(options);
+  });
 }
