@@ -24,5 +24,12 @@ const inputs = SOURCES.flatMap((folder) =>
 );
 
 if ([...SETTINGS, ...inputs].some((path) => changedAt(path) >= builtAt)) {
+  // For `npm install --global` from git, npm runs this without installing the tools.
+  if (!changedAt('node_modules/esbuild')) {
+    process.stderr.write(
+      'The build tools are missing. In a checkout, run `npm ci && npm pack`, and install that file\n',
+    );
+    process.exit(1);
+  }
   npm('run build');
 }
