@@ -39,7 +39,7 @@ export async function withAdmin<Result>(
   options: StoreOptions,
   work: (admin: Admin) => Promise<Result>,
 ) {
-  const { openAdmin } = await import('./onDemand/admin');
+  const { openAdmin } = await import('@remote-alarm/relay/admin');
   const admin = await openAdmin(storeLocation(options));
   try {
     return await work(admin);
