@@ -14,7 +14,7 @@ import { onTestFinished } from 'vitest';
 
 import { standInDriver, StandInPanel, startBridge } from '..';
 
-export const ANN = {
+const ANN = {
   name: 'ann@example.com',
   signInId: 'phone',
   userId: 'ann',

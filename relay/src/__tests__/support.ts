@@ -159,7 +159,7 @@ export function press(world, { socket }, sessionId, seq, key, lateBy = -2000) {
   });
 }
 
-export const TABLES = [
+const TABLES = [
   'meta',
   'users',
   'signIns',
