@@ -155,7 +155,10 @@ async function assemble(
 
   const { port } = listener.address() as AddressInfo;
   const url = `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`;
-  log.info({ nodeId: cluster.nodeId, url }, 'Relay started');
+  // A database's URL is left out, since it holds a password.
+  const dataDir =
+    'dataDir' in options.store ? options.store.dataDir : undefined;
+  log.info({ dataDir, nodeId: cluster.nodeId, url }, 'Relay started');
   return { port, url };
 }
 

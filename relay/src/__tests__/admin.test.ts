@@ -1,6 +1,7 @@
 import { testWorld } from '@remote-alarm/testkit/vitest';
 import { expect, test } from 'vitest';
 
+import { openAdmin } from '..';
 import {
   dialAsBridge,
   event,
@@ -35,6 +36,15 @@ test('mistakes are named', async () => {
   expect(await admin.listPanels()).toEqual([
     { id: 'HOME01', lastSeen: null, online: false, sites: 0 },
   ]);
+});
+
+test('a database URL that cannot be read is explained, and not quoted', async () => {
+  const databaseUrl = 'postgres://relay:hid#den@127.0.0.1/relay';
+  const admin = await openAdmin({ databaseUrl });
+
+  await expect(admin.listUsers()).rejects.toThrow(
+    /^The database URL cannot be read\. Percent-encode .* in its password$/,
+  );
 });
 
 test.each([

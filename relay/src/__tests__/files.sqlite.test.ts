@@ -102,6 +102,20 @@ test('a backup taken while running replaces a ruined store, and ends every sign-
   );
 });
 
+test('a panel that a restored store last saw online is not listed as online', async () => {
+  const world = await testWorld();
+  await world.household();
+  const backup = join(world.folder, 'backup.sqlite');
+  await world.admin.backup(backup);
+  expect(await world.admin.listPanels()).toMatchObject([{ online: true }]);
+  await world.stopRelay();
+
+  await world.admin.restore(backup);
+  await world.advance(90_000);
+
+  expect(await world.admin.listPanels()).toMatchObject([{ online: false }]);
+});
+
 test('a backup or restore that would lose something is refused', async () => {
   const world = await testWorld();
   const { admin, folder } = world;
@@ -114,6 +128,7 @@ test('a backup or restore that would lose something is refused', async () => {
   await expect(admin.backup(join(folder, 'no', 'such'))).rejects.toThrow(
     /no folder/,
   );
+  await expect(admin.backup(join(folder, 'new/'))).rejects.toThrow(/file name/);
   await expect(admin.restore(backup)).rejects.toThrow(/Stop it first/);
   await world.stopRelay();
   await expect(admin.restore(junk)).rejects.toThrow(/not a backup/);

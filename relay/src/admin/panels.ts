@@ -4,6 +4,7 @@ import type { PanelChange } from '../panels/panelChange';
 import {
   accessCodeSchema,
   NO_CAPABILITIES,
+  PANEL_SILENCE_MS,
   panelIdSchema,
 } from '@remote-alarm/protocol';
 
@@ -89,12 +90,14 @@ export async function addPanel(
   return secret;
 }
 
-export async function listPanels({ store }: Writer) {
+export async function listPanels({ clock, store }: Writer) {
+  // A relay that was killed, or a backup, leaves its panels marked as online.
+  const silentSince = clock.now() - PANEL_SILENCE_MS;
   return (await selectPanelList(store, {})).map(
     ({ id, lastSeen, online, sites }) => ({
       id,
       lastSeen: isoOrNull(lastSeen),
-      online: online === 1,
+      online: online === 1 && lastSeen !== null && lastSeen > silentSince,
       sites,
     }),
   );

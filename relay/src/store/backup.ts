@@ -52,6 +52,9 @@ export async function backUp(dataDir: string, file: string) {
   if (!existsSync(storeFile(dataDir))) {
     throw new Error(`There is no relay database in ${dataDir}`);
   }
+  if (/(?:^|[/\\])$/.test(file)) {
+    throw new Error('Give the backup a file name, such as relay-backup.sqlite');
+  }
   if (existsSync(file)) {
     throw new Error(`${file} already exists. Choose a new name`);
   }
