@@ -21,6 +21,9 @@ export function statusChanges(
   }
   for (const name of LISTS) {
     const [was, now]: [Item[], Item[]] = [before[name], after[name]];
+    if (was === now) {
+      continue;
+    }
     const sameItems =
       was.length === now.length &&
       was.every((item, index) => keyOf(item) === keyOf(now[index] ?? item));
