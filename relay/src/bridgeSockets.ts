@@ -125,7 +125,10 @@ export function serveBridges(
       case 'panel:gone':
         return inTurn(link, () => link.panelGone());
       case 'report':
-        return inTurn(link, async () => reply(await receipt(link, message)));
+        // The receipt can wait until the phones' pushes have been written.
+        return inTurn(link, async () => {
+          setImmediate(reply, await receipt(link, message));
+        });
       case 'time':
         return reply(clock.now());
     }

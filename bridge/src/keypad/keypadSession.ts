@@ -139,7 +139,7 @@ export class KeypadSession {
     if (announced && ending) {
       this.parts.link.send('keypad:closed', { ...ending, sessionId });
     } else if (announced && face) {
-      this.parts.link.send('keypad:display', { ...face, seq, sessionId });
+      this.parts.link.send('keypad:display', { seq, sessionId, ...face });
     }
   }
 

@@ -8,16 +8,22 @@ import {
   severityOf,
   toIso,
 } from '@remote-alarm/protocol';
+import { z } from 'zod';
+
+const eventSchema = z.compile(panelEventSchema);
 
 /** Gives the event its id. A field that the relay would refuse is left out, never the event. */
 export function toPanelEvent(event: DriverEvent, clock: Clock): PanelEvent {
   const id = randomUUID();
-  const { data, error } = panelEventSchema.safeParse({ ...event, id });
+  // Not a spread: one that is followed by a new field takes V8's slow path.
+  const { data, error } = eventSchema.safeParse(
+    Object.assign({}, event, { id }),
+  );
   if (data) {
     return data;
   }
   const faulty = new Set(error.issues.map(({ path }) => path[0]));
-  return panelEventSchema.parse({
+  return eventSchema.parse({
     at: toIso(clock.now()),
     text: 'The panel reported an event that could not be read',
     ...Object.fromEntries(

@@ -119,8 +119,8 @@ export class Reporter {
   }
 
   /**
-   * Syncs at the end of this tick and sends at the end of the next, so that a driver that
-   * waits for its events to be saved still gets its verdict into the same report.
+   * Syncs at the end of this tick and sends in a step of its own, so that a driver that waits
+   * for its events to be saved still gets its verdict into the same report.
    */
   private flush() {
     this.flushing ??= new Promise<void>((resolve) => {
@@ -128,10 +128,10 @@ export class Reporter {
         this.flushing = undefined;
         if (this.link !== 'stopped') {
           this.parts.outbox.sync();
-          setImmediate(() => this.send());
         }
         resolve();
       });
+      setImmediate(() => this.send());
     });
     return this.flushing;
   }
@@ -157,11 +157,11 @@ export class Reporter {
     const verdicts = eventsAlone
       ? []
       : this.verdicts.next({ withStatus: update !== undefined });
-    const report: BridgeReport = { ...update?.parts };
+    const report: BridgeReport = Object.assign({}, update?.parts);
     if (verdicts.length > 0) {
       report.verdicts = verdicts.map(({ ref, verdict }) => ({
-        ...verdict,
         ref,
+        ...verdict,
       }));
     }
     const hasStatus = Object.keys(report).length > 0;

@@ -20,7 +20,7 @@ export class VerdictQueue {
   constructor(private readonly clock: Clock) {}
 
   add(ref: string, answer: Answer) {
-    this.waiting.add({ ...answer, givenAt: this.clock.monotonic(), ref });
+    this.waiting.add({ givenAt: this.clock.monotonic(), ref, ...answer });
   }
 
   /** An ack is held back until the status that it vouches for can go with it. */

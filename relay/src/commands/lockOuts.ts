@@ -64,7 +64,7 @@ export async function countCode(
   const { now, panel, sql } = change;
   const who = { panelId: panel.id, userId };
   const [stored] = await selectLockOut(sql, who);
-  const row = stored ?? { ...who, lockedUntil: 0, lockOuts: 0, wrongCodes: 0 };
+  const row = stored ?? { lockedUntil: 0, lockOuts: 0, wrongCodes: 0, ...who };
   if (row.lockedUntil > now) {
     return;
   }

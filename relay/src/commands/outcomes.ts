@@ -21,11 +21,11 @@ import {
 type ReportedVerdict = NonNullable<BridgeReport['verdicts']>[number];
 
 export const outcomeOf = ({ id, siteId, verdict }: CommandRow): Outcome => ({
+  id,
+  siteId,
   ...(verdict === null
     ? { status: 'pending' }
     : (JSON.parse(verdict) as Verdict)),
-  id,
-  siteId,
 });
 
 /** The first verdict wins, so a command has one outcome whoever gets there. */
@@ -44,13 +44,13 @@ async function settle(
     verdict: JSON.stringify(verdict),
   });
   if (settled) {
-    deliveries.push(toUser(userId, 'command:ack', { ...verdict, id, siteId }));
+    deliveries.push(toUser(userId, 'command:ack', { id, siteId, ...verdict }));
   }
 }
 
 export async function takeVerdict(
   change: PanelChange,
-  { ref, ...verdict }: ReportedVerdict,
+  { ref, sessionId, ...verdict }: ReportedVerdict,
 ) {
   const [command] = await selectCommand(change.sql, { ref });
   if (command?.panelId !== change.panel.id) {
@@ -67,8 +67,8 @@ export async function takeVerdict(
     await countCode(change, command.userId, acked);
   }
   await settle(change, command, {
-    ...verdict,
     sessionId: opened ? ref : undefined,
+    ...verdict,
   });
 }
 

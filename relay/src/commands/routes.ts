@@ -7,6 +7,7 @@ import {
   idSchema,
   outcomeSchema,
 } from '@remote-alarm/protocol';
+import { z } from 'zod';
 
 import { idParams } from '../http/api';
 import { notFound } from '../shared/failures';
@@ -22,8 +23,8 @@ export function commandRoutes(api: Api, context: Context, keys: NodeKeys) {
     {
       config: { allowance: 'commands' },
       schema: {
-        body: commandRequestSchema,
-        params: idParams,
+        body: z.compile(commandRequestSchema),
+        params: z.compile(idParams),
         response: { 202: outcomeSchema },
         summary: 'Send a command. Its final outcome comes as command:ack',
       },

@@ -64,14 +64,13 @@ export async function submitCommand(
   const { id = randomUUID(), kind, payload } = request;
   const command = { kind, payload } as Command;
   const ref = refOf(siteId, id);
-  const order = { ...times, command, ref, sender };
+  const order = { command, ref, sender, ...times };
   const identity = identify(keys, ref, command);
 
   const stored = await commit(writer, 'urgent', (tx) =>
     changePanel(tx, panelId, async (change) => {
       const refused = await relayRefusal(change, order);
       const row: CommandRow = {
-        ...identity,
         codeClashes: 0,
         id,
         linkId: refused ? null : change.panel.linkId,
@@ -85,6 +84,7 @@ export async function submitCommand(
         unjudged: flag(!refused && userCodeOf(command) !== undefined),
         userId: sender.userId,
         verdict: refused ? JSON.stringify(refused) : null,
+        ...identity,
       };
       if ((await insertCommand(tx.sql, row)).length === 0) {
         const [first] = await selectCommand(tx.sql, { ref });

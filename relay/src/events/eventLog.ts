@@ -39,7 +39,7 @@ export async function logEvent(
   panel.lastEventAt = Math.max(at, panel.lastEventAt ?? at);
   for (const { id: siteId, userId } of await change.sites()) {
     change.deliveries.push(
-      toUser(userId, 'event:new', { ...event, seq, siteId }),
+      toUser(userId, 'event:new', { seq, siteId, ...event }),
     );
   }
   await raiseAlerts(change, event, alerting);

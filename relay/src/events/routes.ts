@@ -50,9 +50,9 @@ const typeListSchema = z
 const toEvent =
   (siteId: string) =>
   ({ body, seq }: { body: string; seq: number }): SiteEvent => ({
-    ...(JSON.parse(body) as PanelEvent),
     seq,
     siteId,
+    ...(JSON.parse(body) as PanelEvent),
   });
 
 export function eventRoutes(api: Api, { store }: Context) {

@@ -44,8 +44,8 @@ export async function showDisplay(
   if (session) {
     context.publish([
       toPhones([rooms.signIn(session.signInId)], 'keypad:display', {
-        ...display,
         siteId: session.siteId,
+        ...display,
       }),
     ]);
   }

@@ -10,6 +10,7 @@ import {
   PANEL_SILENCE_MS,
   reportSchema,
 } from '@remote-alarm/protocol';
+import { z } from 'zod';
 
 import { commit } from '../delivery/commit';
 import { toBridge } from '../delivery/deliveries';
@@ -22,6 +23,8 @@ import { storeUnavailable } from '../store/store';
 import { saveHeartbeat } from './queries';
 import { dropLink, logOutageIfDue, takeOffline } from './reachability';
 import { applyReport, laneOf } from './report';
+
+const compiledReportSchema = z.compile(reportSchema);
 
 export interface Claim {
   nodeId: number;
@@ -99,7 +102,7 @@ export class Link implements KeypadSource {
   }
 
   async report(message: unknown) {
-    const { data: report, error } = reportSchema.safeParse(message);
+    const { data: report, error } = compiledReportSchema.safeParse(message);
     if (error) {
       // The panel has changed in a way that cannot be read, so the stored state is not live.
       if (

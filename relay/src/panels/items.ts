@@ -50,7 +50,7 @@ async function storeIfChanged(
   });
   for (const { id: siteId, userId } of await change.sites()) {
     change.deliveries.push(
-      toUser(userId, KINDS[kind].push, { ...item, siteId, version }),
+      toUser(userId, KINDS[kind].push, { siteId, version, ...item }),
     );
   }
 }
@@ -122,9 +122,9 @@ export async function listItems(
     rows
       .filter((row) => row.kind === kind)
       .map(({ body, version }) => ({
-        ...(JSON.parse(body) as Item<Kind>),
         siteId,
         version,
+        ...(JSON.parse(body) as Item<Kind>),
       }));
   return {
     fogUnits: list('fogUnits'),

@@ -100,8 +100,8 @@ export class PanelChange implements Transaction {
       : [...this.#editedSites];
     const statuses = changedSites.map((site) =>
       toUser(site.userId, 'site:status', {
-        ...toSite(site, panel),
         siteId: site.id,
+        ...toSite(site, panel),
       }),
     );
     return [...statuses, ...this.deliveries];

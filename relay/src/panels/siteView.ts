@@ -30,7 +30,7 @@ export const capabilitiesOf = (panel: Pick<PanelState, 'capabilities'>) =>
 export function toSite(site: SiteFacts, panel: PanelFacts): Site {
   const areas = areasOf(panel);
   return {
-    areas: areas.map((area) => ({ ...area, state: areaState(area) })),
+    areas: areas.map((area) => ({ state: areaState(area), ...area })),
     capabilities: capabilitiesOf(panel),
     id: site.id,
     kind: site.kind,

@@ -51,9 +51,9 @@ export class GroupCommit {
   async #drain() {
     const { ordinary, urgent } = this.#lanes;
     let last = ordinary;
+    // An idle store starts at once, but never inside its caller's step.
+    await Promise.resolve();
     while (urgent.length + ordinary.length > 0) {
-      // Sockets are read between groups: that is how a group forms and how a command gets in.
-      await setImmediate();
       const ordinaryIsOwed = last === urgent && ordinary.length > 0;
       last = urgent.length > 0 && !ordinaryIsOwed ? urgent : ordinary;
       try {
@@ -63,6 +63,8 @@ export class GroupCommit {
         continue;
       }
       await this.#commitGroup(last);
+      // Sockets are read between groups: that is how a group forms and how a command gets in.
+      await setImmediate();
     }
     this.#draining = undefined;
   }
