@@ -1,103 +1,26 @@
 // Runs the relay's tests on a throw-away PostgreSQL server. Arguments are passed to Vitest.
-import { execFileSync, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import {
-  chownSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+import { NOT_INSTALLED, startPostgres } from './postgresServer.js';
+
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-function findPrograms() {
-  const versions = existsSync(DEBIAN_VERSIONS)
-    ? readdirSync(DEBIAN_VERSIONS)
-    : [];
-  return [
-    ...versions
-      .sort((a, b) => b - a)
-      .map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-    ...process.env.PATH.split(':'),
-  ].find((folder) => existsSync(join(folder, 'initdb')));
-}
-
-/** PostgreSQL refuses to run as root. */
-function serverUser() {
-  const idOf = (option) =>
-    Number(execFileSync('id', [option, 'nobody'], { encoding: 'utf8' }));
-  return process.getuid() === 0 ? { gid: idOf('-g'), uid: idOf('-u') } : {};
-}
-
-async function freePort() {
-  const probe = createServer();
-  await once(probe.listen(0, '127.0.0.1'), 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
-const programs = findPrograms();
-if (!programs) {
-  process.stderr.write(
-    'PostgreSQL is not installed. On Debian: apt-get install postgresql\n',
-  );
+const server = await startPostgres({ fsync: false });
+if (!server) {
+  process.stderr.write(`${NOT_INSTALLED}\n`);
   process.exit(1);
 }
 
-const user = serverUser();
-const folder = mkdtempSync(join(tmpdir(), 'remote-alarm-postgres-'));
-const data = join(folder, 'data');
-const password = randomUUID();
-const port = await freePort();
-const run = (program, ...args) =>
-  execFileSync(join(programs, program), ['-D', data, ...args], {
-    ...user,
-    cwd: folder,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-
 try {
-  writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
-  chownSync(folder, user.uid ?? -1, user.gid ?? -1);
-  run(
-    'initdb',
-    '--username=relay',
-    '--pwfile=password',
-    '--auth=scram-sha-256',
-    '--encoding=UTF8',
-    '--no-locale',
-    '--no-sync',
-  );
-  const settings = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off -c max_connections=300`;
-  run(
-    'pg_ctl',
-    'start',
-    '--wait',
-    '--log',
-    join(folder, 'log'),
-    '-o',
-    settings,
-  );
-
   const chosen = process.argv.slice(2);
   const tests = spawn(
     'npx',
     ['vitest', 'run', ...(chosen.length > 0 ? chosen : ['relay/'])],
     {
       cwd: ROOT,
-      env: {
-        ...process.env,
-        TEST_DATABASE_URL: `postgres://relay:${password}@127.0.0.1:${port}/postgres`,
-      },
+      env: { ...process.env, TEST_DATABASE_URL: server.url },
       stdio: 'inherit',
     },
   );
@@ -108,8 +31,5 @@ try {
   const [status] = await once(tests, 'exit');
   process.exitCode = status ?? 1;
 } finally {
-  if (existsSync(join(data, 'postmaster.pid'))) {
-    run('pg_ctl', 'stop', '--wait', '--mode=immediate');
-  }
-  rmSync(folder, { force: true, recursive: true });
+  server.stop();
 }
