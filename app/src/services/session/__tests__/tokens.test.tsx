@@ -119,6 +119,8 @@ it('asks only for the password when the sign-in has lapsed', async () => {
   const household = await biometricApp();
   const { app, site, user } = household;
   app.kill();
+  // A socket that the relay had not yet seen close would keep the sign-in alive.
+  await household.world.restartRelay();
   await passAtRelay(household, REFRESH_TOKEN_IDLE_MS + 60_000);
 
   let current = await app.relaunch();
