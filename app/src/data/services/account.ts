@@ -7,6 +7,8 @@ import {
   tokensSchema,
 } from '@remote-alarm/protocol';
 
+import { failureOf } from '../failures';
+
 export async function logIn(http: AxiosInstance, login: Login) {
   return tokensSchema.parse((await http.post('/auth/login', login)).data);
 }
@@ -36,6 +38,11 @@ export async function fetchDevices(http: AxiosInstance) {
   return deviceListSchema.parse((await http.get('/auth/devices')).data).devices;
 }
 
+/** One that has been signed out already counts as done. */
 export async function signOutDevice(http: AxiosInstance, deviceId: string) {
-  await http.delete(`/auth/devices/${deviceId}`);
+  await http.delete(`/auth/devices/${deviceId}`).catch((error: unknown) => {
+    if (failureOf(error).error !== 'notFound') {
+      throw error;
+    }
+  });
 }

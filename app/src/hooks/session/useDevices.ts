@@ -28,12 +28,7 @@ export function useDevices() {
 
   async function signOut({ id, name }: Device) {
     setSigningOut(true);
-    const request = signOutDevice(session.http, id).catch((error_: unknown) => {
-      // It has been signed out already, which is what was wanted.
-      if (failureOf(error_).error !== 'notFound') {
-        throw error_;
-      }
-    });
+    const request = signOutDevice(session.http, id);
     if (await reportingFailure(`${name} is still signed in`, request)) {
       queryClient.setQueryData<Device[]>(DEVICES, (devices) =>
         devices?.filter((device) => device.id !== id),

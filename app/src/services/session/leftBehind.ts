@@ -5,7 +5,7 @@ import type { Context } from './context';
 import { idSchema } from '@remote-alarm/protocol';
 import { z } from 'zod';
 
-import { fetchDevices, signOutDevice } from '@/data/services/account';
+import { signOutDevice } from '@/data/services/account';
 import { readRow, writeRow } from '@/store/storedRow';
 
 const MOST_REMEMBERED = 10;
@@ -34,20 +34,13 @@ export async function endLeftBehind(
   http: AxiosInstance,
 ) {
   const { data = [] } = await readRow(FORMAT);
-  const ids = data
-    .filter(({ userId }) => userId === record().account?.user.id)
-    .map(({ signInId }) => signInId);
-  if (ids.length === 0) {
-    return;
-  }
-  for (const { current, id } of await fetchDevices(http)) {
-    if (!current && ids.includes(id)) {
-      await signOutDevice(http, id);
+  for (const { signInId, userId } of data) {
+    const { account } = record();
+    if (userId === account?.user.id && signInId !== account.signInId) {
+      await signOutDevice(http, signInId);
+      await exclusively(() =>
+        edit((entries) => entries.filter((each) => each.signInId !== signInId)),
+      );
     }
   }
-  await exclusively(() =>
-    edit((entries) =>
-      entries.filter(({ signInId }) => !ids.includes(signInId)),
-    ),
-  );
 }
