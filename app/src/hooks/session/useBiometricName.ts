@@ -9,7 +9,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useAppSelector } from '@/store/hooks';
 import { selectBiometricKind } from '@/store/reducers/session';
 
-export interface BiometricName {
+interface BiometricName {
   icon: LucideIcon;
   /** As it reads after "Unlock with". */
   name: string;

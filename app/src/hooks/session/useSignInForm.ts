@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { loginSchema, relayAddressSchema } from '@remote-alarm/protocol';
 import { useForm } from 'react-hook-form';
 
+import { FailureError, failureOf, UNREACHABLE } from '@/data/failures';
 import { useRuntime } from '@/runtime/context';
 import { thisDevice } from '@/services/session/device';
 import { toast } from '@/services/toast';
@@ -28,6 +29,17 @@ const NOTICES: Record<SignInNotice, Toast> = {
   },
 };
 
+/** An address that has never worked here is more likely mistyped than out of reach. */
+function doubtAddress(error: unknown): never {
+  throw failureOf(error) === UNREACHABLE
+    ? new FailureError({
+        ...UNREACHABLE,
+        message:
+          'No relay answered at that address. Check it, and your connection.',
+      })
+    : error;
+}
+
 const signInSchema = () =>
   loginSchema.pick({ email: true, password: true }).extend({
     relayUrl: relayAddressSchema({ allowPlainHttp: __DEV__ }),
@@ -44,12 +56,26 @@ export function useSignInForm() {
     },
     resolver: zodResolver(signInSchema()),
   });
-  const submission = useSubmission(form, async (details) => {
-    const notice = await session.signIn(details);
-    if (notice) {
-      toast(NOTICES[notice]);
-    }
-  });
+  const submission = useSubmission(
+    form,
+    async (details) => {
+      const untried = details.relayUrl !== (thisDevice.ownRelay ?? relayUrl);
+      const signIn = session.signIn(details);
+      const notice = await (untried ? signIn.catch(doubtAddress) : signIn);
+      if (notice) {
+        toast(NOTICES[notice]);
+      }
+    },
+    { wrongCredentials: 'password' },
+  );
+  const { dirtyFields } = form.formState;
 
-  return { ...submission, asksForRelay: !thisDevice.ownRelay, form };
+  return {
+    ...submission,
+    asksForRelay: !thisDevice.ownRelay,
+    changesAccount: Boolean(
+      account && (dirtyFields.email || dirtyFields.relayUrl),
+    ),
+    form,
+  };
 }

@@ -21,7 +21,11 @@ export function useSubmission<Typed extends FieldValues, Parsed>(
       await work(values);
     } catch (error_) {
       const { error, message } = failureOf(error_);
-      form.setError(fieldOf[error] ?? 'root', { message });
+      form.setError(
+        fieldOf[error] ?? 'root',
+        { message },
+        { shouldFocus: true },
+      );
       haptics.error();
       announce(message);
     }

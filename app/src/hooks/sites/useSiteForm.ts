@@ -6,9 +6,9 @@ import { newSiteSchema } from '@remote-alarm/protocol';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { failureOf } from '@/data/failures';
 import { patchSite, postSite } from '@/data/services/sites';
 import { useAlertsIntro } from '@/hooks/alerts/useAlertsIntro';
+import { useSubmission } from '@/hooks/session/useSubmission';
 import { useRuntime } from '@/runtime/context';
 import { toast } from '@/services/toast';
 import { selectSites, siteReceived } from '@/store/reducers/sites';
@@ -19,13 +19,8 @@ import { addSiteFormSchema, editSiteFormSchema } from './siteFormSchema';
 export function useSiteForm(site: Site | undefined) {
   const { session, store } = useRuntime();
   const introduceAlerts = useAlertsIntro();
-  const [failure, setFailure] = useState<string>();
   const [saved, setSaved] = useState(false);
-  const { control, formState, handleSubmit, setError, setFocus } = useForm<
-    TypedSite,
-    unknown,
-    ParsedSite
-  >({
+  const form = useForm<TypedSite, unknown, ParsedSite>({
     defaultValues: {
       accessCode: '',
       kind: site?.kind ?? 'premises',
@@ -58,29 +53,7 @@ export function useSiteForm(site: Site | undefined) {
     }
   }
 
-  function showFailure(thrown: unknown) {
-    const { error, message } = failureOf(thrown);
-    if (error === 'alreadyLinked') {
-      setError('panelId', { message }, { shouldFocus: true });
-    } else {
-      setFailure(message);
-    }
-  }
+  const submission = useSubmission(form, save, { alreadyLinked: 'panelId' });
 
-  const submit = handleSubmit((values) => save(values).catch(showFailure));
-
-  return {
-    changed: formState.isDirty,
-    control,
-    failure,
-    focus: setFocus,
-    saved,
-    saving: formState.isSubmitting,
-    submit() {
-      if (!formState.isSubmitting) {
-        setFailure(undefined);
-        submit();
-      }
-    },
-  };
+  return { ...submission, form, saved };
 }

@@ -1,11 +1,11 @@
 import { ActionButton, IconDisc } from '@/components/atoms';
+import { CenteredHeading } from '@/components/molecules';
 import { reportingFailure } from '@/hooks/session/reportingFailure';
 import { useBiometricName } from '@/hooks/session/useBiometricName';
 import { useEnrolment } from '@/hooks/session/useEnrolment';
 import { useRuntime } from '@/runtime/context';
 
 import OtherWay from './OtherWay';
-import StepHeading from './StepHeading';
 
 export default function OfferStep() {
   const { lock } = useRuntime().session;
@@ -14,7 +14,7 @@ export default function OfferStep() {
 
   return (
     <>
-      <StepHeading
+      <CenteredHeading
         emblem={<IconDisc icon={icon} size={88} />}
         message="One check gets you in, and keeps others out. Without it, anybody who can unlock this device can open the app."
         title={`Unlock with ${name}?`}

@@ -1,64 +1,74 @@
+import type { Gate } from '@/store/reducers/session/gate';
+
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
 
 import { ActionButton } from '@/components/atoms';
-import { FormField, InlineNotice } from '@/components/molecules';
+import {
+  CenteredHeading,
+  FormField,
+  InlineNotice,
+} from '@/components/molecules';
+import { thenFocus } from '@/hooks/session/thenFocus';
 import { useBiometricName } from '@/hooks/session/useBiometricName';
 import { useSignInForm } from '@/hooks/session/useSignInForm';
+import { useBreakpoint } from '@/hooks/theme';
 import { useRuntime } from '@/runtime/context';
 import { useAppSelector } from '@/store/hooks';
-import { selectBiometricsOn, selectGate } from '@/store/reducers/session';
+import { selectBiometricsOn } from '@/store/reducers/session';
 import { mayRead } from '@/store/reducers/session/gate';
 
 import OtherWay from './OtherWay';
 import { PASSWORD_REASONS } from './reasons';
-import StepHeading from './StepHeading';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export default function PasswordStep() {
+export default function PasswordStep({ gate }: { gate: Gate }) {
   const { session } = useRuntime();
-  const gate = useAppSelector(selectGate);
   const biometricsOn = useAppSelector(selectBiometricsOn);
   const { icon, name } = useBiometricName();
-  const { asksForRelay, busy, form, problem, submit } = useSignInForm();
-  const { control, setFocus } = form;
+  const { asksForRelay, busy, changesAccount, form, problem, submit } =
+    useSignInForm();
+  const { control } = form;
   const known = gate.phase === 'password';
+  // Out of the way of an owner who is at the door with the keyboard open.
+  const [relayWanted, setRelayWanted] = useState(false);
+  const relayTucked = known && !relayWanted && !form.formState.errors.relayUrl;
+  const { isNarrow } = useBreakpoint();
   const reason = gate.reason === 'failed' ? undefined : gate.reason;
 
   return (
     <>
-      <StepHeading
+      <CenteredHeading
         message={
-          reason ? undefined : 'Set and unset your alarms from anywhere.'
+          reason || known || isNarrow
+            ? undefined
+            : 'Set and unset your alarms from anywhere.'
         }
         title={known ? 'Enter your password' : 'Welcome'}
       />
       {reason && <InlineNotice {...PASSWORD_REASONS[reason]} tone="fault" />}
-      {asksForRelay && (
+      {asksForRelay && !relayTucked && (
         <FormField
+          {...thenFocus(form, 'email')}
           {...VERBATIM}
           autoComplete="off"
           control={control}
-          enterKeyHint="next"
           inputMode="url"
           label="Relay address"
           name="relayUrl"
-          onSubmitEditing={() => setFocus('email')}
           placeholder="alarm.example.com"
-          submitBehavior="submit"
           textContentType="URL"
         />
       )}
       <FormField
+        {...thenFocus(form, 'password')}
         {...VERBATIM}
         autoComplete="username"
         control={control}
-        enterKeyHint="next"
         inputMode="email"
         label="Email"
         name="email"
-        onSubmitEditing={() => setFocus('password')}
-        submitBehavior="submit"
       />
       <FormField
         autoComplete="current-password"
@@ -70,6 +80,13 @@ export default function PasswordStep() {
         onSubmitEditing={submit}
         secret
       />
+      {changesAccount && (
+        <InlineNotice
+          message="Another account or relay erases this one’s saved codes from the device."
+          title="Changing account"
+          tone="fault"
+        />
+      )}
       {problem && (
         <InlineNotice icon={CircleAlert} title={problem} tone="alarm" />
       )}
@@ -80,6 +97,13 @@ export default function PasswordStep() {
           icon={icon}
           label={`Unlock with ${name}`}
           onPress={session.unlock}
+        />
+      )}
+      {asksForRelay && relayTucked && (
+        <OtherWay
+          disabled={busy}
+          label="Change relay"
+          onPress={() => setRelayWanted(true)}
         />
       )}
     </>

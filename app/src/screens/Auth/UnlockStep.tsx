@@ -1,22 +1,24 @@
+import type { Gate } from '@/store/reducers/session/gate';
+
 import { useEffect } from 'react';
 
 import { ActionButton, IconDisc, Throb } from '@/components/atoms';
+import { CenteredHeading } from '@/components/molecules';
 import { useBiometricName } from '@/hooks/session/useBiometricName';
 import { useRuntime } from '@/runtime/context';
 import { announce } from '@/services/announce';
 import { useAppSelector } from '@/store/hooks';
-import { selectGate, selectUser } from '@/store/reducers/session';
+import { selectUser } from '@/store/reducers/session';
 import { MAX_FAILURES } from '@/store/reducers/session/gate';
 
 import OtherWay from './OtherWay';
-import StepHeading from './StepHeading';
 
 const triesLeft = (count: number) =>
   `${count} more ${count === 1 ? 'try' : 'tries'} before your password is needed.`;
 
-export default function UnlockStep() {
+export default function UnlockStep({ gate }: { gate: Gate }) {
   const { session } = useRuntime();
-  const { failures, phase, reason } = useAppSelector(selectGate);
+  const { failures, phase, reason } = gate;
   const user = useAppSelector(selectUser);
   const { icon, name } = useBiometricName();
   const prompting = phase === 'prompting';
@@ -31,7 +33,7 @@ export default function UnlockStep() {
 
   return (
     <>
-      <StepHeading
+      <CenteredHeading
         emblem={
           <Throb active={prompting} effect="swell">
             <IconDisc

@@ -1,5 +1,4 @@
-import type { Phase } from '@/store/reducers/session/gate';
-
+import { MotiView } from 'moti';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/assets/theme';
@@ -7,44 +6,42 @@ import { Card, Entrance } from '@/components/atoms';
 import Wordmark from '@/components/organisms/PrivacyCover/Wordmark';
 import { ScreenFrame } from '@/components/templates';
 import { useBreakpoint } from '@/hooks/theme';
-import { useAppSelector } from '@/store/hooks';
-import { selectBiometricsOn, selectGate } from '@/store/reducers/session';
 
 import { help } from './help';
 import OfferStep from './OfferStep';
 import PasswordStep from './PasswordStep';
 import UnlockStep from './UnlockStep';
+import { FADE_OUT_MS, useShownStep } from './useShownStep';
 
 const ROOMY_HEIGHT = 800;
 
 const STEPS = { offer: OfferStep, password: PasswordStep, unlock: UnlockStep };
 
-const STEP_OF: Partial<Record<Phase, keyof typeof STEPS>> = {
-  locked: 'unlock',
-  offering: 'offer',
-  password: 'password',
-  prompting: 'unlock',
-  signedOut: 'password',
-};
-
 export default function SignInScreen() {
-  const { phase } = useAppSelector(selectGate);
-  const biometricsOn = useAppSelector(selectBiometricsOn);
+  const { gate, leaving, step } = useShownStep();
   const { isNarrow } = useBreakpoint();
   const { height } = useWindowDimensions();
-  const step = STEP_OF[phase];
-  // Without biometrics the keystore answers at once, so there is nothing to ask.
-  const Step = step && (step !== 'unlock' || biometricsOn) && STEPS[step];
+  const Step = step && STEPS[step];
 
   return (
     <ScreenFrame banners={false} centered help={help} title="">
       <View style={styles.column}>
-        <Wordmark compact={height < ROOMY_HEIGHT || phase === 'password'} />
+        <Wordmark
+          compact={height < ROOMY_HEIGHT || gate.phase === 'password'}
+        />
         {Step && (
           <Card style={[styles.card, isNarrow && styles.narrowCard]}>
-            <Entrance key={step} style={styles.step}>
-              <Step />
-            </Entrance>
+            <MotiView
+              animate={{ opacity: leaving ? 0 : 1 }}
+              aria-hidden={leaving}
+              key={step}
+              style={leaving && styles.leaving}
+              transition={{ duration: FADE_OUT_MS, type: 'timing' }}
+            >
+              <Entrance style={styles.step}>
+                <Step gate={gate} />
+              </Entrance>
+            </MotiView>
           </Card>
         )}
       </View>
@@ -62,6 +59,7 @@ const styles = StyleSheet.create({
     paddingBottom: 48,
     width: '100%',
   },
+  leaving: { pointerEvents: 'none' },
   narrowCard: { padding: SPACE.gutter },
   step: { gap: SPACE.gutter },
 });

@@ -1,12 +1,13 @@
 import type { RouteScreenProps } from '@/navigation/routes';
 
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
-import { ActionButton, AppText, Card } from '@/components/atoms';
-import { FormField, InlineNotice, LabelledField } from '@/components/molecules';
+import { AppText, Card } from '@/components/atoms';
+import { FormField, LabelledField } from '@/components/molecules';
+import SaveFooter from '@/components/organisms/SaveFooter';
 import { ScreenFrame } from '@/components/templates';
+import { thenFocus } from '@/hooks/session/thenFocus';
 import { usePasswordChange } from '@/hooks/session/usePasswordChange';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/reducers/session';
@@ -17,15 +18,20 @@ export default function ChangePasswordScreen({
   navigation,
 }: RouteScreenProps<'ChangePassword'>) {
   const user = useAppSelector(selectUser);
-  const { busy, form, problem, submit } = usePasswordChange(() => {
+  const { form, ...submission } = usePasswordChange(() => {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   });
-  const { control, setFocus } = form;
+  const { control } = form;
 
   return (
-    <ScreenFrame help={help} onBack={navigation.goBack} title="Change password">
+    <ScreenFrame
+      footer={<SaveFooter {...submission} label="Save password" />}
+      help={help}
+      onBack={navigation.goBack}
+      title="Change password"
+    >
       <Card style={styles.fields}>
         {/* A password manager needs this to know which entry to update. */}
         <LabelledField
@@ -35,25 +41,21 @@ export default function ChangePasswordScreen({
           value={user?.email ?? ''}
         />
         <FormField
+          {...thenFocus(form, 'newPassword')}
           autoComplete="current-password"
           control={control}
-          enterKeyHint="next"
           label="Current password"
           name="currentPassword"
-          onSubmitEditing={() => setFocus('newPassword')}
           secret
-          submitBehavior="submit"
         />
         <FormField
+          {...thenFocus(form, 'repeated')}
           autoComplete="new-password"
           control={control}
-          enterKeyHint="next"
           hint="At least 8 characters"
           label="New password"
           name="newPassword"
-          onSubmitEditing={() => setFocus('repeated')}
           secret
-          submitBehavior="submit"
         />
         <FormField
           autoComplete="new-password"
@@ -61,14 +63,10 @@ export default function ChangePasswordScreen({
           enterKeyHint="go"
           label="New password again"
           name="repeated"
-          onSubmitEditing={submit}
+          onSubmitEditing={submission.submit}
           secret
         />
       </Card>
-      {problem && (
-        <InlineNotice icon={CircleAlert} title={problem} tone="alarm" />
-      )}
-      <ActionButton busy={busy} label="Save password" onPress={submit} />
       <AppText centered color="muted" variant="detail">
         Your other devices will be signed out.
       </AppText>

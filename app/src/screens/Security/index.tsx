@@ -5,14 +5,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
-import { SectionTitle, ToggleSwitch } from '@/components/atoms';
-import { ChoiceGroup, MenuRow } from '@/components/molecules';
+import { SectionTitle } from '@/components/atoms';
+import { ChoiceGroup } from '@/components/molecules';
 import { ScreenFrame } from '@/components/templates';
 import { useBiometricName } from '@/hooks/session/useBiometricName';
 import { useLockSettings } from '@/hooks/session/useLockSettings';
 
 import { help } from './help';
 import PasswordCheck from './PasswordCheck';
+import SwitchRow from './SwitchRow';
 
 const RELOCK = 'Lock after leaving the app';
 const RELOCK_OPTIONS: { label: string; value: RelockMs }[] = [
@@ -20,49 +21,37 @@ const RELOCK_OPTIONS: { label: string; value: RelockMs }[] = [
   { label: 'After 1 minute', value: 60_000 },
   { label: 'After 5 minutes', value: 300_000 },
 ];
-const FRESH_CHECK = 'Check before Unset';
 
 export default function SecurityScreen({
   navigation,
 }: RouteScreenProps<'Security'>) {
   const settings = useLockSettings();
   const { icon, name } = useBiometricName();
-  const label = `Unlock with ${name}`;
 
   return (
     <ScreenFrame help={help} onBack={navigation.goBack} title="Security">
       <View style={styles.rows}>
-        <MenuRow
+        <SwitchRow
           detail={
             settings.on
               ? 'Needed to open the app'
               : 'Off: anybody who can unlock this device can open the app'
           }
+          disabled={settings.busy}
           icon={icon}
-          label={label}
-          trailing={
-            <ToggleSwitch
-              disabled={settings.busy}
-              label={label}
-              onChange={settings.setOn}
-              value={settings.on}
-            />
-          }
+          label={`Unlock with ${name}`}
+          onChange={settings.setOn}
+          value={settings.on}
         />
         {settings.on && (
           <>
-            <MenuRow
+            <SwitchRow
               detail="When a saved code is used"
+              disabled={settings.busy}
               icon={ShieldCheck}
-              label={FRESH_CHECK}
-              trailing={
-                <ToggleSwitch
-                  disabled={settings.busy}
-                  label={FRESH_CHECK}
-                  onChange={settings.setCheckBeforeUnset}
-                  value={settings.checkBeforeUnset}
-                />
-              }
+              label="Check before Unset"
+              onChange={settings.setCheckBeforeUnset}
+              value={settings.checkBeforeUnset}
             />
             <SectionTitle>{RELOCK}</SectionTitle>
             <ChoiceGroup

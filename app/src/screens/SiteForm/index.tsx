@@ -3,17 +3,18 @@ import type { RouteScreenProps } from '@/navigation/routes';
 
 import Car from 'lucide-react-native/icons/car';
 import House from 'lucide-react-native/icons/house';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/assets/theme';
 import { ActionButton, Card, SectionTitle } from '@/components/atoms';
-import { ChoiceGroup, FormField, InlineNotice } from '@/components/molecules';
+import { ChoiceGroup, FormField } from '@/components/molecules';
 import DiscardGuard from '@/components/organisms/DiscardGuard';
+import SaveFooter from '@/components/organisms/SaveFooter';
 import { ScreenFrame } from '@/components/templates';
 import { useReachability } from '@/hooks/connection/useReachability';
+import { thenFocus } from '@/hooks/session/thenFocus';
 import { useSavedUserCode } from '@/hooks/sites/useSavedUserCode';
 import { useSiteForm } from '@/hooks/sites/useSiteForm';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -37,8 +38,8 @@ function SiteForm({ site }: { site?: Site }) {
   const navigation = useAppNavigation();
   const offline = useReachability() !== 'live';
   const userCode = useSavedUserCode(site?.id);
-  const { changed, control, failure, focus, saved, saving, submit } =
-    useSiteForm(site);
+  const { form, saved, ...submission } = useSiteForm(site);
+  const { control, formState } = form;
 
   useEffect(() => {
     if (saved) {
@@ -46,40 +47,16 @@ function SiteForm({ site }: { site?: Site }) {
     }
   }, [navigation, saved]);
 
-  const thenFocus = (next: Parameters<typeof focus>[0]) =>
-    ({
-      enterKeyHint: 'next',
-      onSubmitEditing: () => focus(next),
-      submitBehavior: 'submit',
-    }) as const;
-
   return (
     <ScreenFrame
-      footer={
-        <>
-          {failure !== undefined && (
-            <InlineNotice
-              icon={TriangleAlert}
-              message={failure}
-              title="Not saved"
-              tone="alarm"
-            />
-          )}
-          <ActionButton
-            busy={saving}
-            disabled={offline}
-            label="Save"
-            onPress={submit}
-          />
-        </>
-      }
+      footer={<SaveFooter {...submission} label="Save" />}
       help={help}
       onBack={navigation.goBack}
       title={site ? 'Edit site' : 'Add site'}
     >
       <Card style={styles.fields}>
         <FormField
-          {...thenFocus(site ? 'accessCode' : 'panelId')}
+          {...thenFocus(form, site ? 'accessCode' : 'panelId')}
           autoCapitalize="words"
           control={control}
           hint="Such as Home or Office"
@@ -87,7 +64,7 @@ function SiteForm({ site }: { site?: Site }) {
           name="name"
         />
         <FormField
-          {...thenFocus('accessCode')}
+          {...thenFocus(form, 'accessCode')}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
@@ -103,7 +80,7 @@ function SiteForm({ site }: { site?: Site }) {
         />
         <FormField
           {...CODE_FIELD}
-          {...thenFocus('userCode')}
+          {...thenFocus(form, 'userCode')}
           control={control}
           hint={site ? 'Leave empty to keep it' : '4 to 8 digits'}
           label="Remote access code"
@@ -144,7 +121,7 @@ function SiteForm({ site }: { site?: Site }) {
         )}
       />
       {site && <DeleteSite disabled={offline} site={site} />}
-      <DiscardGuard active={changed && !saved} />
+      <DiscardGuard active={formState.isDirty && !saved} />
     </ScreenFrame>
   );
 }

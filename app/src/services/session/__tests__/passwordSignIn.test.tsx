@@ -60,12 +60,12 @@ it('gives one error for a wrong email or password, and keeps what was typed', as
   expect(phaseOf(app)).toBe('signedOut');
 });
 
-it('says when the relay cannot be reached, and signs in once it can', async () => {
+it('says when no relay answers at a new address, and signs in once one does', async () => {
   const { app, user, world } = await freshInstall();
   await world.link.cut();
 
   await signInWithForm(world, user);
-  await screen.findByText(/relay cannot be reached/);
+  await screen.findByText(/No relay answered at that address/);
   await world.link.restore();
   await press('Sign in');
 
@@ -179,6 +179,7 @@ describe('another account on the same phone', () => {
     const app = await household.app.relaunch();
     await reaches(app, 'locked');
     await press('Use password');
+    await screen.findByLabelText('Email');
     return { ...household, app };
   }
 
@@ -192,6 +193,7 @@ describe('another account on the same phone', () => {
     const household = await atPasswordForm();
     const { app, site } = household;
 
+    await press('Change relay');
     await signInWithForm(...(await other(household)));
     await reaches(app, 'offering');
 
@@ -209,6 +211,7 @@ describe('another account on the same phone', () => {
     const { app } = await atPasswordForm();
 
     fireEvent.changeText(screen.getByLabelText('Email'), 'thief@example.com');
+    await screen.findByText(/erases this one’s saved codes/);
     await enterPassword({ password: 'a guess' });
     await screen.findByText(/email.*password/i);
 
