@@ -46,7 +46,7 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   current: z.boolean(),
   /** The id of the sign-in. */
   id: idSchema,

@@ -4,7 +4,7 @@ export const MAX_FAILURES = 3;
 
 /** Reasons for which only the password will do, however often the app is relaunched. */
 export const BARS = ['gone', 'lapsed', 'lockedOut', 'tooManyFailures'] as const;
-export type Bar = (typeof BARS)[number];
+type Bar = (typeof BARS)[number];
 
 export type Reason =
   | 'broken'
@@ -15,7 +15,7 @@ export type Reason =
   | 'sensorBusy'
   | Bar;
 
-export type Phase =
+type Phase =
   | 'locked'
   /** The password was right, and biometrics are on offer before the app opens. */
   | 'offering'
