@@ -7,7 +7,7 @@ export const help: Help = {
       heading: 'The state',
     },
     {
-      body: 'Full set protects everything. Part set A, B and C each leave out the zones that your installer chose; if the site is set, unset it first. During the exit time the site reads Setting, and it is not protected until it reads Set.',
+      body: 'Full set protects everything. Part set A, B and C each leave out the zones that your installer chose. Some panels must be unset before they are set another way. During the exit time the site reads Setting, and it is not protected until it reads Set.',
       heading: 'Setting',
     },
     {

@@ -52,14 +52,6 @@ test('a masked code sets, unsets and part sets in the holder’s name', () => {
   expect(judged).toEqual([true, true, true]);
 });
 
-test('a code, here or at the wall, may lower a full set to a part set', () => {
-  const { area, panel, type } = atKeypad();
-  type('0123 yes 0123 B');
-  expect(area().partSetLevel).toBe('B');
-  panel.wall({ action: 'partSet', level: 'A' });
-  expect(area().partSetLevel).toBe('A');
-});
-
 test('no code, a short code and a long code all leave it set', () => {
   const { area, clock, judged, panel, shown, type } = atKeypad();
   panel.wall({ action: 'set' });

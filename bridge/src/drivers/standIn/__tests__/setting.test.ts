@@ -141,12 +141,13 @@ test('a part set area stays protected while it counts down to a full set', () =>
   expect(area().alarm).toBe(true);
 });
 
-test('a part set is raised to a full set by omitting a zone that it left out', () => {
-  const { arms, panel, zone } = standIn();
-  panel.setZone(5, 'open');
-  panel.set({ actor, level: 'C' });
-  panel.set({ actor, omitZones: [5] });
-  expect([...arms(), zone(5)]).toEqual(['set', 'set', 'omitted']);
+test('a set area goes straight to a part set, and from one to another', () => {
+  const { area, panel } = standIn();
+  panel.set({ actor });
+  panel.set({ actor, level: 'A' });
+  expect(area()).toMatchObject({ arm: 'partSet', partSetLevel: 'A' });
+  panel.set({ actor, level: 'B' });
+  expect(area()).toMatchObject({ arm: 'partSet', partSetLevel: 'B' });
 });
 
 test('faults show beside Set and do not stand in its way', () => {
