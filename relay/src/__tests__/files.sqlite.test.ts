@@ -22,39 +22,49 @@ async function stopAndWipe(world) {
   rmSync(storeFile(world.store.dataDir));
 }
 
-test('a store written in format 1 opens with its accounts, state and history', async () => {
-  const world = await testWorld();
-  await stopAndWipe(world);
-  new Database(storeFile(world.store.dataDir))
-    .exec(
-      readFileSync(new URL('fixtures/format1.sql', import.meta.url), 'utf8'),
-    )
-    .close();
+test.each([
+  [1, expect.any(String)],
+  [2, '55GwdH-XIs-8j8P9UPj15cjnotRBtyKqCbDnSv88_S0'],
+])(
+  'a store written in format %i opens with its accounts, state and history',
+  async (format, codesKey) => {
+    const world = await testWorld();
+    await stopAndWipe(world);
+    new Database(storeFile(world.store.dataDir))
+      .exec(
+        readFileSync(
+          new URL(`fixtures/format${format}.sql`, import.meta.url),
+          'utf8',
+        ),
+      )
+      .close();
 
-  await world.startRelay();
+    await world.startRelay();
 
-  const phone = await world.signIn({
-    email: 'owner@example.com',
-    password: 'format one password',
-  });
-  const [{ id }] = (await phone.call('GET', '/sites')).body.sites;
-  expect(await phone.site(id)).toMatchObject({
-    name: 'Van',
-    state: 'set',
-    unreadCount: 1,
-    zones: { length: 4 },
-  });
-  expect(await items(phone, `/sites/${id}/events`)).toMatchObject([
-    { seq: 1, type: 'set' },
-  ]);
-  expect(
-    (await phone.call('GET', `/sites/${id}/commands/wrong-code`)).body.reason,
-  ).toBe('wrongCode');
-  expect(
-    (await phone.call('PATCH', `/sites/${id}`, { accessCode: '112358' }))
-      .status,
-  ).toBe(200);
-});
+    const phone = await world.signIn({
+      email: 'owner@example.com',
+      password: 'format one password',
+    });
+    expect(phone.tokens.codesKey).toEqual(codesKey);
+    const [{ id }] = (await phone.call('GET', '/sites')).body.sites;
+    expect(await phone.site(id)).toMatchObject({
+      name: 'Van',
+      state: 'set',
+      unreadCount: 1,
+      zones: { length: 4 },
+    });
+    expect(await items(phone, `/sites/${id}/events`)).toMatchObject([
+      { seq: 1, type: 'set' },
+    ]);
+    expect(
+      (await phone.call('GET', `/sites/${id}/commands/wrong-code`)).body.reason,
+    ).toBe('wrongCode');
+    expect(
+      (await phone.call('PATCH', `/sites/${id}`, { accessCode: '112358' }))
+        .status,
+    ).toBe(200);
+  },
+);
 
 test('the folder, its files and a backup are private', async () => {
   const world = await testWorld();
