@@ -118,7 +118,7 @@ test('an empty list names the folder that it read', async () => {
   });
 });
 
-test.each(['SIGHUP', 'SIGINT', 'SIGTERM'])(
+test.each(['SIGINT', 'SIGTERM'])(
   'the relay stops cleanly, though %s comes again while a request holds it up',
   async (signal) => {
     const relay = await commandLine().serve();

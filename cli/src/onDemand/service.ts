@@ -1,6 +1,6 @@
 import { destination, pino, stdTimeFunctions } from 'pino';
 
-const STOP_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
 /** `npm start` and `npx` pass Ctrl+C on, so one press can arrive twice. */
 const ECHO_MS = 3000;
 
