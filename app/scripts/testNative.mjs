@@ -160,6 +160,29 @@ test('every Android resource that is named exists', () => {
   );
 });
 
+test('the iOS app has a scene delegate, without which iOS 27 ends it at launch', () => {
+  const folder = join(app, 'ios/RemoteAlarm');
+  const [name] = captures(
+    read(folder, 'Info.plist'),
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+  );
+  assert.ok(name, 'Info.plist names no scene delegate');
+  assert.match(
+    read(folder, `${name}.swift`),
+    new RegExp(`class ${name}: .*UIWindowSceneDelegate`),
+  );
+});
+
+test('the Xcode project compiles every source file', () => {
+  const project = read(app, 'ios/RemoteAlarm.xcodeproj/project.pbxproj');
+  assert.deepEqual(
+    captures(project, /(\S+) in Sources \*\/,/g).sort(),
+    readdirSync(join(app, 'ios/RemoteAlarm'))
+      .filter((name) => /\.(?:mm?|swift)$/.test(name))
+      .sort(),
+  );
+});
+
 test('every file that the Xcode project names exists, and every font is bundled', () => {
   const ios = join(app, 'ios');
   const project = read(ios, 'RemoteAlarm.xcodeproj/project.pbxproj');
