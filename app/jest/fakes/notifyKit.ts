@@ -25,6 +25,7 @@ const showing = new Map();
 const inFront = new Set();
 let inBackground;
 let launchedBy;
+let serviceStartedWith;
 let serviceTask;
 
 const fresh = () => ({
@@ -50,6 +51,10 @@ export const notifications = {
     inBackground = launchedBy = serviceTask = undefined;
   },
   showing: () => [...showing.values()].map(({ notification }) => notification),
+  /** Android 14 allows this. The library then puts back the service's first notification, not its latest. */
+  swipeAwayService() {
+    notifications.foregroundService = serviceStartedWith;
+  },
   /** Taps a notification. If the app is not running, its next launch is told. */
   tap(notification) {
     const event = { detail: { notification }, type: EventType.PRESS };
@@ -73,6 +78,7 @@ async function displayNotification(notification) {
   }
   if (android?.asForegroundService) {
     if (!notifications.foregroundService) {
+      serviceStartedWith = notification;
       serviceTask(notification);
     }
     notifications.foregroundService = notification;

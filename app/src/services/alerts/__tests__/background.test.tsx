@@ -118,6 +118,16 @@ it('says when it is cut off, then raises what it missed once, across reconnectio
   expect(statusLine()).toBe('Listening for alerts');
 });
 
+it('does not claim to be listening when the notice that it is cut off is swiped away', async () => {
+  const { world } = await lockedInBackground();
+  await world.link.cut();
+  await waitFor(() => expect(statusLine()).toMatch(/^Not connected/));
+
+  notifications.swipeAwayService();
+
+  expect(statusLine()).toBe('Running in the background');
+});
+
 it('alerts a locked app for a site that was added on another device', async () => {
   const started = await lockedInBackground();
   const { panel } = await addSecondSite(started, 'Tom & <Co>');
