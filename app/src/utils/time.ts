@@ -1,12 +1,15 @@
+import { DAY_MS } from '@remote-alarm/protocol';
 import { DateTime } from 'luxon';
 
 // Every time is shown in the device's zone, with its 12- or 24-hour habit.
 // `now` is epoch milliseconds from the relay's clock.
 
-function daysBefore(time: DateTime, now: number) {
-  const today = DateTime.fromMillis(now).startOf('day');
-  return Math.round(today.diff(time.startOf('day'), 'days').days);
-}
+export const midnightBefore = (epochMs: number) =>
+  DateTime.fromMillis(epochMs).startOf('day').toMillis();
+
+/** Rounded, because the day on which the clocks change is not 24 hours long. */
+const daysBefore = (time: DateTime, now: number) =>
+  Math.round((midnightBefore(now) - midnightBefore(time.toMillis())) / DAY_MS);
 
 const yearIfOther = (time: DateTime, now: number) =>
   time.year === DateTime.fromMillis(now).year ? undefined : 'numeric';
@@ -63,6 +66,3 @@ export function dayText(iso: string, now: number): string {
     })
   );
 }
-
-export const midnightBefore = (epochMs: number) =>
-  DateTime.fromMillis(epochMs).startOf('day').toMillis();
